@@ -1,0 +1,26 @@
+const sharedConfig = {
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/mobile/src/$1", "^@dev/(.*)$": "<rootDir>/dev/$1" },
+  roots: ["<rootDir>/mobile", "<rootDir>/dev"],
+};
+
+/** `*.test.ts` files run in plain Node. `*.test.tsx` files and adapter tests run in React Native's environment. */
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedConfig,
+      displayName: "model",
+      testEnvironment: "node",
+      testMatch: ["**/*.test.ts"],
+      testPathIgnorePatterns: ["/node_modules/", "/adapters/"],
+      transform: { "\\.tsx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+    },
+    {
+      ...sharedConfig,
+      displayName: "native",
+      preset: "jest-expo",
+      testMatch: ["**/*.test.tsx", "**/adapters/**/*.test.ts"],
+      setupFilesAfterEnv: ["<rootDir>/dev/testing/setUpNativeMocks.ts"],
+    },
+  ],
+};
