@@ -1,0 +1,3 @@
+export { createHttpClient, getProblemCode, isConnectionError } from "./httpClient";
+export { LIMITS } from "./limits";
+export type * from "./types";
