@@ -1,0 +1,3 @@
+export type * from "./records";
+export { StorageWriteError, type RecordStore } from "./recordStoreTypes";
+export type * from "./syncClientTypes";
