@@ -1,0 +1,63 @@
+import UFuzzy from "@leeoniya/ufuzzy";
+import { getSearchTerms } from "@/shared/lib/searchText";
+import { memoizeByIdentity } from "./memoizeByIdentity";
+import { removeConnectives } from "./searchDocument";
+
+const MAX_QUERY_LENGTH = 160;
+const MIN_CORRECTED_LENGTH = 3;
+const MAX_CORRECTED_LENGTH = 24;
+/** A short Latin term must start a word: "rice" does not find "licorice", while "melon" finds "watermelon". */
+const SHORT_LATIN_TERM_PATTERN = /^[a-z\d]{1,4}$/;
+
+/** Terms are already normalized, so uFuzzy must not split them or reject other scripts. */
+const NORMALIZED_TEXT_OPTIONS: UFuzzy.Options = { interSplit: " ", intraSplit: null, intraChars: "." };
+
+const substringMatcher = new UFuzzy(NORMALIZED_TEXT_OPTIONS);
+const wordStartMatcher = new UFuzzy({ ...NORMALIZED_TEXT_OPTIONS, interLft: 2 });
+const typoMatcher = new UFuzzy({
+  ...NORMALIZED_TEXT_OPTIONS,
+  intraMode: 1,
+  intraRules: ({ length }) => ({
+    intraSlice: [length > 5 ? 0 : 1, Infinity],
+    intraIns: 1,
+    intraTrn: 1,
+    intraSub: length > 3 ? 1 : 0,
+    intraDel: length > 3 ? 1 : 0,
+  }),
+});
+
+/** Returns the distinct terms of `searchTexts` in order of appearance, which puts those of common foods first. */
+const getVocabulary = memoizeByIdentity((searchTexts: string[]) => [
+  ...new Set(searchTexts.join(" ").replaceAll("|", " ").split(" ")),
+]);
+
+export function parseQuery(query: string): string[] {
+  return removeConnectives(getSearchTerms(query.slice(0, MAX_QUERY_LENGTH)));
+}
+
+/** Returns the ascending indexes of the `searchTexts` that contain all `terms`, in any order. */
+export function findMatchingIndexes(searchTexts: string[], terms: readonly string[]): number[] {
+  let indexes: number[] | undefined;
+  for (const term of terms) {
+    const matcher = SHORT_LATIN_TERM_PATTERN.test(term) ? wordStartMatcher : substringMatcher;
+    indexes = matcher.filter(searchTexts, term, indexes) ?? [];
+  }
+  return indexes ?? [];
+}
+
+function correctTypo(term: string, vocabulary: string[]): string {
+  const isCorrectable = term.length >= MIN_CORRECTED_LENGTH && term.length <= MAX_CORRECTED_LENGTH && !/\d/.test(term);
+  if (!isCorrectable || vocabulary.some(word => word.startsWith(term))) {
+    return term;
+  }
+  const candidates = (typoMatcher.filter(vocabulary, term) ?? []).flatMap(index => vocabulary[index] ?? []);
+  const wholeWords = candidates.filter(word => word.length <= term.length + 1);
+  const hasSameInitial = (word: string): boolean => word[0] === term[0];
+  return wholeWords.find(hasSameInitial) ?? candidates.find(hasSameInitial) ?? wholeWords[0] ?? term;
+}
+
+/** Replaces each term that starts no word of `searchTextLists` with the most common word that is one typo away. */
+export function correctTypos(terms: readonly string[], searchTextLists: readonly string[][]): string[] {
+  const vocabulary = searchTextLists.flatMap(getVocabulary);
+  return terms.map(term => correctTypo(term, vocabulary));
+}
