@@ -1,1 +1,2 @@
 export type * from "./accountSession";
+export { createSessionManager, type SessionServices } from "./sessionManager";

@@ -1,3 +1,8 @@
-export type * from "./records";
+export { startSyncClient, type SyncClientServices } from "./client/syncClient";
+export * from "./records";
 export { StorageWriteError, type RecordStore } from "./recordStoreTypes";
+export { NewerFormatError } from "./store/accountStorage";
+export { RECORD_TYPES } from "./store/recordLayouts";
+export { openReplica } from "./store/replica";
+export type { Replica } from "./store/replicaTypes";
 export type * from "./syncClientTypes";

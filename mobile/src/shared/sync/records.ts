@@ -36,3 +36,15 @@ export type Change = { [Type in RecordType]: { type: Type; record: RecordsByType
 export type Draft<SyncRecord> = Omit<SyncRecord, "updatedAt">;
 
 export type DraftChange = { [Type in RecordType]: { type: Type; record: Draft<RecordsByType[Type]> } }[RecordType];
+
+export type AnyRecord = Change["record"];
+
+/** Pairs `record` with its `type`. TypeScript cannot correlate the two when `type` is a union, so the caller must. */
+export function createChange(type: RecordType, record: AnyRecord): Change {
+  return { type, record } as Change;
+}
+
+/** Returns a key that is the same for every version of a record and unique across types. */
+export function getRecordKey({ type, record }: DraftChange): string {
+  return `${type}/${record.id}`;
+}
