@@ -1,5 +1,5 @@
 import type { LibraryItem } from "../libraryItem";
-import { memoizeByIdentity } from "./memoizeByIdentity";
+import { memoizeByIdentity } from "./memoize";
 import { formatSearchDocument } from "./searchDocument";
 
 // Cached per record as well, so that editing one item does not normalize the whole library again.

@@ -1,6 +1,6 @@
 import UFuzzy from "@leeoniya/ufuzzy";
 import { getSearchTerms } from "@/shared/lib/searchText";
-import { memoizeByIdentity } from "./memoizeByIdentity";
+import { memoizeByIdentity } from "./memoize";
 import { removeConnectives } from "./searchDocument";
 
 const MAX_QUERY_LENGTH = 160;

@@ -3,7 +3,7 @@ import type { LibraryItem } from "../libraryItem";
 import { convertRowToProduct, getReferenceId, loadReferenceRows, type ReferenceRow } from "../reference/referenceTable";
 import { getLibrarySearchTexts } from "./librarySearchTexts";
 import { correctTypos, findMatchingIndexes, parseQuery } from "./matchTerms";
-import { memoizeByIdentity } from "./memoizeByIdentity";
+import { memoizeByIdentity } from "./memoize";
 import { scoreMatch } from "./scoreMatch";
 
 /** The table lists common foods first, so later matches of a short query are not scored unless the user logs them. */

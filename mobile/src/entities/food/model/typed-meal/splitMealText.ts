@@ -1,0 +1,72 @@
+import type { DecimalSeparator } from "@/shared/lib/parseNumber";
+import { findNamedItem, isItemTitle, isSingleName, type FindItems } from "./nameMatching";
+import { parseFoodText, type FoodText } from "./parseFoodText";
+
+/** A run of list separators. A comma between digits belongs to a number. */
+const SEPARATOR_PATTERN = /((?:(?<!\d),|,(?!\d)|[;+]| (?:and(?! a half\b)|with|plus|&)(?= |$))+)/i;
+const ARTICLE_PATTERN = /^an? /i;
+
+export interface MealPart extends FoodText {
+  text: string;
+}
+
+interface SplitOptions {
+  decimalSeparator: DecimalSeparator;
+  findItems: FindItems;
+}
+
+/** Tells whether the food that `query` names also matches the number in `text`, as for "7up" and "omega 3". */
+function isNumberInName(text: string, query: string, findItems: FindItems): boolean {
+  const item = ARTICLE_PATTERN.test(text) ? undefined : findNamedItem(text, findItems);
+  return item !== undefined && item.record.id === findNamedItem(query, findItems)?.record.id;
+}
+
+/** Parses `text`, and returns to the name any number or unit that belongs to it. */
+function parsePart(text: string, { decimalSeparator, findItems }: SplitOptions): MealPart {
+  const { query, amount, unitAndQuery = query } = parseFoodText(text, decimalSeparator);
+  const isMeasured = amount?.unit?.kind === "weight" || amount?.unit?.kind === "volume";
+  if (!amount || !query || isMeasured) {
+    return { text, query, amount };
+  }
+  if (isItemTitle(text, findItems) || (!amount.unit && isNumberInName(text, query, findItems))) {
+    return { text, query: text };
+  }
+  return unitAndQuery !== query && isItemTitle(unitAndQuery, findItems)
+    ? { text, query: unitAndQuery, amount: { quantity: amount.quantity } }
+    : { text, query, amount };
+}
+
+/** Returns `left` and `right` as one part if they are one name, or a name and its amount ("rice, 150 g"). */
+function joinParts(left: MealPart, separator: string, right: MealPart, options: SplitOptions): MealPart | undefined {
+  const text = `${left.text}${separator} ${right.text}`;
+  if (!right.query) {
+    return !left.amount && right.amount?.unit && separator === "," ? parsePart(text, options) : undefined;
+  }
+  const hasAmountBetween = !left.query || !left.text.endsWith(left.query) || !right.text.startsWith(right.query);
+  if (hasAmountBetween || (left.amount && right.amount)) {
+    return undefined;
+  }
+  const part = parsePart(text, options);
+  return isSingleName(part.query, right.query, options.findItems) ? part : undefined;
+}
+
+/** Splits `text` into its foods, each with its typed amount if it has one. */
+export function splitMealText(text: string, options: SplitOptions): MealPart[] {
+  // The pattern's capturing group puts each separator at an odd index.
+  const tokens = text.replaceAll("\n", ";").replace(/\s+/g, " ").split(SEPARATOR_PATTERN);
+  const parts: MealPart[] = [];
+  for (let index = 0; index < tokens.length; index += 2) {
+    const partText = tokens[index]?.trim();
+    if (!partText) {
+      continue;
+    }
+    const part = parsePart(partText, options);
+    const previousPart = parts.at(-1);
+    const joinedPart = previousPart && joinParts(previousPart, tokens[index - 1] ?? "", part, options);
+    if (joinedPart) {
+      parts.pop();
+    }
+    parts.push(joinedPart ?? part);
+  }
+  return parts;
+}
