@@ -158,6 +158,27 @@ paths:
           description: The page.
           content: { text/html: { schema: { type: string } } }
         default: { $ref: "#/components/responses/Failure" }
+  /.well-known/apple-app-site-association:
+    get:
+      operationId: getAppleAppSiteAssociation
+      summary: Let iOS open `/share/*` in the app. 404 unless `APPLE_APP_ID` is set.
+      security: []
+      responses:
+        "200":
+          description: The association file.
+          content: { application/json: { schema: { type: object, additionalProperties: true } } }
+        default: { $ref: "#/components/responses/Failure" }
+  /.well-known/assetlinks.json:
+    get:
+      operationId: getAndroidAssetLinks
+      summary: Let Android open this host's links in the app. 404 unless `ANDROID_PACKAGE_NAME` is set.
+      security: []
+      responses:
+        "200":
+          description: The Digital Asset Links statements.
+          content:
+            { application/json: { schema: { type: array, items: { type: object, additionalProperties: true } } } }
+        default: { $ref: "#/components/responses/Failure" }
   /healthz:
     get:
       operationId: getLiveness
