@@ -1,12 +1,14 @@
 import path from "node:path";
 import { z } from "zod";
 import { FOOD_RANKS } from "@/entities/food/model/reference/referenceTable";
+import { convertTypedAmount } from "@/entities/food/model/typed-meal/convertTypedAmount";
+import { findUnit } from "@/entities/food/model/typed-meal/typedUnits";
 import type { Portion } from "@/shared/api";
-import { removeDuplicatePortions, roundToHundredths } from "./portions";
+import { putDefaultPortionFirst, removeDuplicatePortions, roundToHundredths } from "./portions";
 import { readDelimitedFile, type SourceFood } from "./sourceFood";
 import type { TableFood } from "./tableFood";
 
-/** `label` moves a source portion to the front. `label=2 other` defines a portion as a multiple of a source portion. */
+/** `label`, `label=measure` or `label=quantity measure`. docs/food-data.md describes the columns. */
 const PORTION_RULE_PATTERN = /^([^=]+)(?:=(?:([\d.]+) )?(.+))?$/;
 
 const listSchema = z.string().transform(text => text.split(";").filter(Boolean));
@@ -20,20 +22,30 @@ const rowSchema = z.object({
   portionSource: z.string(),
 });
 
-function resolvePortionRule(rule: string, { key, portions }: SourceFood): Portion {
-  const [, label = "", quantity = "1", sourceLabel = label] = PORTION_RULE_PATTERN.exec(rule) ?? [];
-  const sourcePortion = portions.find(portion => portion.label === sourceLabel);
-  if (!sourcePortion) {
-    throw new Error(`commonFoods.csv: source "${key}" has no portion "${sourceLabel}"`);
-  }
-  return { label, grams: roundToHundredths(Number(quantity) * sourcePortion.grams) };
+/** Returns the weight of `measure`, which is a label of `portions` or a unit of weight or volume. */
+function findMeasureGrams(measure: string, portions: readonly Portion[]): number | undefined {
+  const unit = findUnit(measure);
+  const isConvertible = (unit?.kind === "weight" || unit?.kind === "volume") && unit.spellings.includes(measure);
+  const convertedAmount = isConvertible ? convertTypedAmount({ quantity: 1, unit }, portions, "") : undefined;
+  return (portions.find(({ label }) => label === measure) ?? convertedAmount)?.grams;
 }
 
-function resolvePortions(rules: readonly string[], source: SourceFood): Portion[] {
-  const listedPortions = rules.map(rule => resolvePortionRule(rule, source));
+function resolvePortionRule(rule: string, { key, portions }: SourceFood): Portion {
+  const [, label = "", quantity = "1", measure = label] = PORTION_RULE_PATTERN.exec(rule) ?? [];
+  const grams = findMeasureGrams(measure, portions);
+  if (grams === undefined) {
+    throw new Error(`commonFoods.csv: source "${key}" has no measure "${measure}"`);
+  }
+  return { label, grams: roundToHundredths(Number(quantity) * grams) };
+}
+
+/** Returns the portions that `rules` define, followed by those of `source` that no rule renames. */
+function extendPortions(rules: readonly string[], source: SourceFood): Portion[] {
   const renamedLabels = rules.map(rule => rule.split("=")[1]);
   const otherPortions = source.portions.filter(({ label }) => !renamedLabels.includes(label));
-  return removeDuplicatePortions([...listedPortions, ...otherPortions]);
+  return rules.length === 0
+    ? putDefaultPortionFirst(otherPortions)
+    : removeDuplicatePortions([...rules.map(rule => resolvePortionRule(rule, source)), ...otherPortions]);
 }
 
 /** Applies the names, aliases, ranks and portions of `commonFoods.csv` to the `sourceFoods` that it lists. */
@@ -48,18 +60,12 @@ export function readCommonFoods(sourceFoods: readonly SourceFood[]): TableFood[]
   };
 
   const rows = readDelimitedFile(path.join(__dirname, "commonFoods.csv"), "utf8", { delimiter: "|", header: true });
-  return z
-    .array(rowSchema)
-    .parse(rows)
-    .map(({ source, name, rank, aliases, portions, portionSource }) => {
-      const { refCode, per100G } = getSourceFood(source);
-      return {
-        refCode,
-        name,
-        rank,
-        aliases,
-        per100G,
-        portions: resolvePortions(portions, getSourceFood(portionSource || source)),
-      };
-    });
+  return rows.map(row => {
+    const { source, name, rank, aliases, portions: rules, portionSource } = rowSchema.parse(row);
+    const food = getSourceFood(source);
+    const portions = portionSource
+      ? rules.map(rule => resolvePortionRule(rule, getSourceFood(portionSource)))
+      : extendPortions(rules, food);
+    return { refCode: food.refCode, name, rank, aliases, per100G: food.per100G, portions };
+  });
 }

@@ -1,6 +1,7 @@
 import { FOOD_RANKS } from "@/entities/food/model/reference/referenceTable";
 import { getSearchTerms } from "@/shared/lib/searchText";
 import { cleanDescription, shortenName } from "./names";
+import { putDefaultPortionFirst } from "./portions";
 import type { SourceFood } from "./sourceFood";
 import type { TableFood } from "./tableFood";
 
@@ -13,7 +14,14 @@ const VARIANT_PATTERN =
 function convertToTableFood({ refCode, description, isSpecialty, per100G, portions }: SourceFood): TableFood {
   const isRankedLast = isSpecialty || BRAND_PATTERN.test(description) || VARIANT_PATTERN.test(description);
   const rank = isRankedLast ? FOOD_RANKS.specialty : FOOD_RANKS.generic;
-  return { refCode, name: cleanDescription(description), aliases: [], rank, per100G, portions };
+  return {
+    refCode,
+    name: cleanDescription(description),
+    aliases: [],
+    rank,
+    per100G,
+    portions: putDefaultPortionFirst(portions),
+  };
 }
 
 function getNameKey(name: string): string {

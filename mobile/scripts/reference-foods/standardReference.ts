@@ -1,5 +1,4 @@
 import path from "node:path";
-import type { Portion } from "@/shared/api";
 import { convertMeasuresToPortions, type Measure } from "./portions";
 import { readDelimitedFile, type SourceFood } from "./sourceFood";
 
@@ -12,20 +11,18 @@ function readTable(sourceDirectory: string, fileName: string): string[][] {
   return readDelimitedFile(path.join(sourceDirectory, fileName), "latin1", config);
 }
 
-function readPortions(sourceDirectory: string): Map<string, Portion[]> {
+function readMeasures(sourceDirectory: string): Map<string, Measure[]> {
   const measuresByFood = new Map<string, Measure[]>();
   for (const [foodNumber = "", , quantity, description = "", grams] of readTable(sourceDirectory, "WEIGHT.txt")) {
     const measure = { quantity: Number(quantity), description, grams: Number(grams) };
     measuresByFood.set(foodNumber, [...(measuresByFood.get(foodNumber) ?? []), measure]);
   }
-  return new Map(
-    [...measuresByFood].map(([foodNumber, measures]) => [foodNumber, convertMeasuresToPortions(measures)]),
-  );
+  return measuresByFood;
 }
 
 /** Reads the ASCII files of USDA's National Nutrient Database for Standard Reference, release 28. */
 export function readStandardReferenceFoods(sourceDirectory: string): SourceFood[] {
-  const portionsByFood = readPortions(sourceDirectory);
+  const measuresByFood = readMeasures(sourceDirectory);
   const nutrientValues = new Map(
     readTable(sourceDirectory, "NUT_DATA.txt").map(([foodNumber, nutrientNumber, value]) => [
       `${foodNumber}:${nutrientNumber}`,
@@ -42,7 +39,7 @@ export function readStandardReferenceFoods(sourceDirectory: string): SourceFood[
       description,
       isSpecialty: Boolean(manufacturer) || SPECIALTY_GROUP_CODES.includes(groupCode),
       per100G: { kcal: getValue("kcal"), protein: getValue("protein"), fat: getValue("fat"), carbs: getValue("carbs") },
-      portions: portionsByFood.get(foodNumber) ?? [],
+      portions: convertMeasuresToPortions(measuresByFood.get(foodNumber) ?? [], description),
     };
   });
 }
