@@ -1,5 +1,6 @@
 import { UTCDateMini } from "@date-fns/utc";
 import { addDays } from "date-fns/addDays";
+import { addMonths } from "date-fns/addMonths";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 
 /** A day of the user's calendar as `yyyy-mm-dd`. It has no time zone, and string order is chronological order. */
@@ -10,6 +11,11 @@ export const DAYS_PER_WEEK = 7;
 /** Returns the date `dayCount` days after `date`. `dayCount` may be negative. */
 export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {
   return addDays(new UTCDateMini(date), dayCount).toISOString().slice(0, 10);
+}
+
+/** Returns the same day `monthCount` months after `date`, or the last day of a shorter month. */
+export function shiftMonth(date: CalendarDate, monthCount: number): CalendarDate {
+  return addMonths(new UTCDateMini(date), monthCount).toISOString().slice(0, 10);
 }
 
 /** Returns the number of days from `startDate` to `endDate`, negative if `endDate` is earlier. */

@@ -1,1 +1,1 @@
-export type * from "./services";
+export * from "./services";

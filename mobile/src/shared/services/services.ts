@@ -11,6 +11,9 @@ export interface KeyValueStorage {
   clearAll(): void;
 }
 
+/** The storage instance for values that belong to the device and survive sign-out. */
+export const DEVICE_STORAGE_ID = "device";
+
 export interface StorageProvider {
   /** Opens the instance named `instanceId`, creating it if absent. */
   openInstance(instanceId: string): KeyValueStorage;

@@ -1,5 +1,5 @@
-import type { RecordStore } from "../recordStoreTypes";
 import type { Change, RecordsByType, RecordType } from "../records";
+import type { RecordStore } from "../recordStoreTypes";
 import type { AccountStorage } from "./accountStorage";
 import { RECORD_LAYOUTS } from "./recordLayouts";
 import { openRecordTable, type MergeRule, type RecordTable } from "./recordTable";

@@ -1,5 +1,5 @@
-import type { RecordStore } from "../recordStoreTypes";
 import type { AnyRecord, Change } from "../records";
+import type { RecordStore } from "../recordStoreTypes";
 import type { FailedChange, SyncClient } from "../syncClientTypes";
 import type { RecoveryTasks } from "./accountStorage";
 import type { QueueBatch } from "./changeQueue";

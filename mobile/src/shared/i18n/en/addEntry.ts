@@ -1,0 +1,3 @@
+export const addEntry = {
+  searchLabel: "Search foods, recipes, templates",
+} as const;

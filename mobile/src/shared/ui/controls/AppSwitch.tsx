@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { Switch } from "react-native";
+import { useColors } from "../theme/colorContext";
+
+interface AppSwitchProps {
+  /** The accessible name. */
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function AppSwitch({ label, isOn, onChange, isDisabled }: AppSwitchProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Switch
+      aria-label={label}
+      value={isOn}
+      disabled={isDisabled}
+      onValueChange={onChange}
+      trackColor={{ false: colors.textMuted, true: colors.success }}
+      thumbColor={colors.onBrand}
+    />
+  );
+}
