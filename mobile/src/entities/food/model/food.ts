@@ -2,6 +2,7 @@ import type { Portion, Product, Recipe } from "@/shared/api";
 import { SERVING_LABEL, type Amount } from "@/shared/lib/amount";
 import { scaleNutrients, sumNutrients, type Nutrients } from "@/shared/lib/nutrients";
 import type { Draft } from "@/shared/sync";
+import type { FoodItem } from "./libraryItem";
 
 /** The weight to which nutrient values refer. */
 export const REFERENCE_GRAMS = 100;
@@ -68,6 +69,20 @@ export function convertRecipeToFood(recipe: Draft<Recipe>, lookup: LibraryLookup
     per100G: scaleNutrients(nutrients, hasWeight ? REFERENCE_GRAMS / grams : 0),
     portions: hasWeight ? [{ label: SERVING_LABEL, grams: grams / recipe.servings }] : [],
   };
+}
+
+/** Returns the product or recipe with `id` as a food, including a deleted one. */
+export function findFood(lookup: LibraryLookup, type: Food["type"], id: string): Food | undefined {
+  if (type === "product") {
+    const product = lookup.getRecord("product", id);
+    return product && convertProductToFood(product);
+  }
+  const recipe = lookup.getRecord("recipe", id);
+  return recipe && convertRecipeToFood(recipe, lookup);
+}
+
+export function convertItemToFood(item: FoodItem, lookup: LibraryLookup): Food {
+  return item.type === "product" ? convertProductToFood(item.record) : convertRecipeToFood(item.record, lookup);
 }
 
 /** Returns one of the food's first portion, or 100 g if it has none. */

@@ -6,3 +6,6 @@ export type LibraryItem =
   | { type: "product"; record: Draft<Product> }
   | { type: "recipe"; record: Draft<Recipe> }
   | { type: "template"; record: Draft<Template> };
+
+/** A library item that is logged by amount. */
+export type FoodItem = Exclude<LibraryItem, { type: "template" }>;

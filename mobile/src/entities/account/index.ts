@@ -1,0 +1,2 @@
+export { getGoals, saveGoals, type GoalValues } from "./model/goals";
+export { getPreferences, savePreferences } from "./model/preferences";

@@ -1,0 +1,1 @@
+export { AppearanceProvider, APPEARANCES, useAppearance } from "./AppearanceProvider";

@@ -1,0 +1,70 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useAccountSession } from "@/shared/context";
+import { useFormatter } from "@/shared/i18n";
+import type { Amount } from "@/shared/lib/amount";
+import { AppButton, EmptyState, FoodRow, RowSeparator, space } from "@/shared/ui";
+import { describeLibraryItem } from "../model/itemDescriptions";
+import type { LibraryItem } from "../model/libraryItem";
+
+interface FoodResultListProps {
+  items: readonly LibraryItem[];
+  onSelect: (item: LibraryItem) => void;
+  onCreateProduct: () => void;
+  /** Returns the amount that a row describes, in place of the food's default. */
+  getAmount?: (item: LibraryItem) => Amount | undefined;
+  /** Renders a control at the end of a row. */
+  renderAction?: (item: LibraryItem) => ReactNode;
+}
+
+/** Search results, followed by a way to create the product that was not found. */
+export function FoodResultList({
+  items,
+  onSelect,
+  onCreateProduct,
+  getAmount,
+  renderAction,
+}: FoodResultListProps): ReactElement {
+  const { t } = useTranslation();
+  const { store } = useAccountSession();
+  const formatter = useFormatter();
+  const createAction = { label: t("food.createProduct"), icon: "add", onPress: onCreateProduct } as const;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={item => item.record.id}
+      renderItem={({ item }) => (
+        <FoodRow
+          name={item.record.name}
+          detail={describeLibraryItem(item, store, formatter, getAmount?.(item))}
+          action={renderAction?.(item)}
+          onPress={() => onSelect(item)}
+        />
+      )}
+      ItemSeparatorComponent={RowSeparator}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search"
+          title={t("food.noResultsTitle")}
+          message={t("food.noResultsMessage")}
+          action={createAction}
+        />
+      }
+      ListFooterComponent={
+        items.length > 0 ? <AppButton variant="secondary" {...createAction} style={styles.createButton} /> : null
+      }
+      // A new query shows its best match, not the row that happened to be visible.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  createButton: { marginTop: space.md },
+});

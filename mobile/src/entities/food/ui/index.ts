@@ -1,0 +1,3 @@
+export { AmountSheet } from "./AmountSheet";
+export { FoodResultList } from "./FoodResultList";
+export { useProductCreation } from "./useProductCreation";

@@ -1,0 +1,30 @@
+import { router, useFocusEffect } from "expo-router";
+import { useCallback, useRef } from "react";
+import type { Product } from "@/shared/api";
+import { useAccountSession } from "@/shared/context";
+
+/**
+ * Returns a function that opens the product editor above the current screen, which keeps its state. `onCreated` runs
+ * when the user comes back having saved the product.
+ */
+export function useProductCreation(onCreated?: (product: Product) => void): (initialName?: string) => void {
+  const { store, createId } = useAccountSession();
+  const pendingProductIdRef = useRef<string>(undefined);
+
+  useFocusEffect(
+    useCallback(() => {
+      const productId = pendingProductIdRef.current;
+      const product = productId === undefined ? undefined : store.getRecord("product", productId);
+      if (product) {
+        pendingProductIdRef.current = undefined;
+        onCreated?.(product);
+      }
+    }, [onCreated, store]),
+  );
+
+  return (initialName = "") => {
+    const id = createId();
+    pendingProductIdRef.current = id;
+    router.push({ pathname: "/product/[id]", params: { id, name: initialName } });
+  };
+}
