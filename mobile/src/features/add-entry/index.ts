@@ -1,0 +1,1 @@
+export { AddEntryScreen } from "./ui/AddEntryScreen";

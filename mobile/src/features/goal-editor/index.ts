@@ -1,0 +1,1 @@
+export { GoalRows } from "./ui/GoalRows";

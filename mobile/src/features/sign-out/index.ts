@@ -1,0 +1,1 @@
+export { SignOutRow } from "./ui/SignOutRow";
