@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DeleteAccountRow } from "@/features/delete-account";
+import { GoalRows } from "@/features/goal-editor";
+import { SignOutRow } from "@/features/sign-out";
+import { useAccountSession, useSyncStatus } from "@/shared/context";
+import { MenuRow, Notice, RowGroup, ScrollScreen, TabHeader } from "@/shared/ui";
+import { DataRows } from "./DataRows";
+import { PreferenceRows } from "./PreferenceRows";
+import { SettingsSection } from "./SettingsSection";
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useAccountSession();
+  const hasCompletedFirstPull = useSyncStatus(status => status.hasCompletedFirstPull);
+  return (
+    <ScrollScreen hasTabBar header={<TabHeader title={t("shell.tabs.settings")} />}>
+      {!hasCompletedFirstPull && <Notice tone="neutral" message={t("syncStatus.firstPullRequired")} />}
+      <SettingsSection title={t("settings.dailyGoals")}>
+        <GoalRows />
+      </SettingsSection>
+      <SettingsSection title={t("settings.preferences")}>
+        <PreferenceRows />
+      </SettingsSection>
+      <SettingsSection title={t("settings.yourData")}>
+        <DataRows />
+      </SettingsSection>
+      <SettingsSection title={t("settings.account")}>
+        <RowGroup>
+          <MenuRow icon="person-circle" label={t("settings.signedInAs")} detail={user.email} />
+          <SignOutRow />
+          <DeleteAccountRow />
+        </RowGroup>
+      </SettingsSection>
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from "react-i18next";
+import type { MealSlot } from "@/entities/diary";
+import { useEntryActions } from "@/entities/diary/ui";
+import type { DiaryEntry } from "@/shared/api";
+import { useToday } from "@/shared/context";
+import { joinDetails, useFormatter } from "@/shared/i18n";
+import { sumNutrients } from "@/shared/lib/nutrients";
+import { attemptWrite, useSheets } from "@/shared/ui";
+
+/** Returns a function that opens the actions of a logged meal. */
+export function useMealMenu(): (slot: MealSlot, entries: readonly DiaryEntry[]) => void {
+  const { t } = useTranslation();
+  const { formatKcal, formatRelativeDate } = useFormatter();
+  const { openMenu } = useSheets();
+  const { deleteWithUndo } = useEntryActions();
+  const today = useToday();
+
+  return (slot, entries) =>
+    openMenu({
+      title: t(`diary.meals.${slot.meal}`),
+      detail: joinDetails(formatRelativeDate(slot.date, today), formatKcal(sumNutrients(entries).kcal)),
+      actions: [
+        {
+          icon: "trash-outline",
+          label: t("today.clearMeal"),
+          isDestructive: true,
+          onPress: () => attemptWrite(() => deleteWithUndo(entries)),
+        },
+      ],
+    });
+}

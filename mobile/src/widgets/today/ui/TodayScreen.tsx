@@ -1,0 +1,87 @@
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSelectedDate } from "@/entities/diary/ui";
+import { EntryRow } from "@/features/edit-entry";
+import { FirstPullNotice } from "@/features/sync-status";
+import { WaterCard } from "@/features/water-log";
+import { useRecords } from "@/shared/context";
+import { sumNutrients } from "@/shared/lib/nutrients";
+import { defineStyles, EmptyState, Icon, ListScreen, radius, RowSeparator, size, space, Touchable } from "@/shared/ui";
+import { listDayRows, type DayRow } from "../model/dayRows";
+import { openAddEntry } from "../model/openAddEntry";
+import { MealHeader } from "./MealHeader";
+import { NutritionCard } from "./NutritionCard";
+import { TodayHeader } from "./TodayHeader";
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useLocalStyles();
+  const { selectedDate } = useSelectedDate();
+  const entries = useRecords(store => store.listPartition("diaryEntry", selectedDate));
+  const rows = useMemo(() => listDayRows(selectedDate, entries), [selectedDate, entries]);
+  const isEmptyDay = entries.length === 0;
+
+  return (
+    <ListScreen hasTabBar header={<TodayHeader />}>
+      <FlashList
+        data={rows}
+        keyExtractor={row => row.key}
+        getItemType={row => row.kind}
+        renderItem={renderDayRow}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.summary}>
+            <FirstPullNotice />
+            <NutritionCard date={selectedDate} totals={sumNutrients(entries)} />
+            <WaterCard date={selectedDate} />
+            {isEmptyDay && (
+              <EmptyState
+                icon="restaurant-outline"
+                title={t("today.emptyTitle")}
+                message={t("today.emptyMessage")}
+                action={{ label: t("today.addFood"), icon: "add", onPress: openAddEntry }}
+              />
+            )}
+          </View>
+        }
+      />
+      {!isEmptyDay && (
+        <Touchable aria-label={t("today.addFood")} onPress={() => openAddEntry()} style={styles.addButton}>
+          <Icon name="add" size={28} color="onAccent" />
+        </Touchable>
+      )}
+    </ListScreen>
+  );
+}
+
+function renderDayRow({ item: row }: ListRenderItemInfo<DayRow>): ReactElement {
+  if (row.kind === "mealHeader") {
+    return <MealHeader slot={row.slot} entries={row.entries} />;
+  }
+  return (
+    <>
+      {!row.isFirstOfMeal && <RowSeparator />}
+      <EntryRow entry={row.entry} />
+    </>
+  );
+}
+
+const useLocalStyles = defineStyles(colors => ({
+  content: { paddingHorizontal: space.gutter, paddingBottom: size.addButton + 2 * space.gutter },
+  summary: { gap: 10, paddingBottom: space.xs },
+  addButton: {
+    position: "absolute",
+    end: space.gutter,
+    bottom: space.gutter,
+    width: size.addButton,
+    height: size.addButton,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+    backgroundColor: colors.accent,
+    boxShadow: `0 6px 16px ${colors.shadow}`,
+  },
+}));
