@@ -1,0 +1,48 @@
+import { getAdapter } from "axios";
+import { appStateMonitor } from "@/app/adapters/appStateMonitor";
+import { createDeviceClock } from "@/app/adapters/deviceClock";
+import type { NetworkMonitor, Services, SessionTokenStorage } from "@/shared/services";
+import { BrowserTimePicker } from "./BrowserTimePicker";
+import { loadIndexedDbStorage } from "./indexedDbStorage";
+
+declare global {
+  /** Set by the end-to-end tests, whose build has no server address. */
+  var dayplateApiUrl: string | undefined;
+}
+
+const TOKEN_KEY = "sessionToken";
+
+const sessionTokenStorage: SessionTokenStorage = {
+  readToken: async () => localStorage.getItem(TOKEN_KEY) ?? undefined,
+  writeToken: async token => localStorage.setItem(TOKEN_KEY, token),
+  deleteToken: async () => localStorage.removeItem(TOKEN_KEY),
+};
+
+const networkMonitor: NetworkMonitor = {
+  isOnline: () => navigator.onLine,
+  subscribe(listener) {
+    window.addEventListener("online", listener);
+    window.addEventListener("offline", listener);
+    return () => {
+      window.removeEventListener("online", listener);
+      window.removeEventListener("offline", listener);
+    };
+  },
+};
+
+/** Stand-ins for the phone's services, so that the app runs in a browser against the real server. */
+export async function createBrowserServices(): Promise<Services> {
+  return {
+    apiBaseUrl: globalThis.dayplateApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? "",
+    httpAdapter: getAdapter("xhr"),
+    openWebSocket: url => new WebSocket(url),
+    clock: createDeviceClock(),
+    createId: () => crypto.randomUUID(),
+    storage: await loadIndexedDbStorage(),
+    sessionTokenStorage,
+    networkMonitor,
+    foregroundMonitor: appStateMonitor,
+    shareDialog: { shareMessage: async message => void window.prompt("Copy this message to share it", message) },
+    timePicker: BrowserTimePicker,
+  };
+}

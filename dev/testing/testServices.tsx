@@ -1,0 +1,17 @@
+import { TextInput } from "react-native";
+import { createSyncServices } from "../fakes/syncServices";
+
+function TextTimePicker({ label, value, onChange }) {
+  return <TextInput aria-label={label} value={value} onChangeText={onChange} />;
+}
+
+/** Returns the fakes of one device. `sharedMessages` collects what the share dialog was given. */
+export function createTestServices(server?) {
+  const sharedMessages = [];
+  return {
+    ...createSyncServices(server),
+    sharedMessages,
+    shareDialog: { shareMessage: async message => void sharedMessages.push(message) },
+    timePicker: TextTimePicker,
+  };
+}

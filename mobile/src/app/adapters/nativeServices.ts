@@ -1,0 +1,31 @@
+import { getAdapter } from "axios";
+import { randomUUID } from "expo-crypto";
+import { Share } from "react-native";
+import type { Services } from "@/shared/services";
+import { parseApiBaseUrl } from "./apiBaseUrl";
+import { appStateMonitor } from "./appStateMonitor";
+import { createDeviceClock } from "./deviceClock";
+import { createMmkvStorage } from "./mmkvStorage";
+import { NativeTimePicker } from "./NativeTimePicker";
+import { createNetInfoMonitor } from "./netInfoMonitor";
+import { secureTokenStorage } from "./secureTokenStorage";
+
+export function createNativeServices(): Services {
+  return {
+    apiBaseUrl: parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL, { allowsHttp: __DEV__ }),
+    httpAdapter: getAdapter("xhr"),
+    openWebSocket: url => new WebSocket(url),
+    clock: createDeviceClock(),
+    createId: randomUUID,
+    storage: createMmkvStorage(),
+    sessionTokenStorage: secureTokenStorage,
+    networkMonitor: createNetInfoMonitor(),
+    foregroundMonitor: appStateMonitor,
+    shareDialog: {
+      async shareMessage(message) {
+        await Share.share({ message });
+      },
+    },
+    timePicker: NativeTimePicker,
+  };
+}
