@@ -11,6 +11,9 @@ import type { TableFood } from "./tableFood";
 /** `label`, `label=measure` or `label=quantity measure`. docs/food-data.md describes the columns. */
 const PORTION_RULE_PATTERN = /^([^=]+)(?:=(?:([\d.]+) )?(.+))?$/;
 
+const PLAIN_COOKING_PATTERN = /, (cooked|roasted|grilled|baked|boiled)$/;
+const PLAIN_COOKING_KEYWORDS = "cooked roast roasted grilled baked boiled steamed poached";
+
 const listSchema = z.string().transform(text => text.split(";").filter(Boolean));
 
 const rowSchema = z.object({
@@ -44,8 +47,13 @@ function extendPortions(rules: readonly string[], source: SourceFood): Portion[]
   const renamedLabels = rules.map(rule => rule.split("=")[1]);
   const otherPortions = source.portions.filter(({ label }) => !renamedLabels.includes(label));
   return rules.length === 0
-    ? putDefaultPortionFirst(otherPortions)
+    ? putDefaultPortionFirst(source)
     : removeDuplicatePortions([...rules.map(rule => resolvePortionRule(rule, source)), ...otherPortions]);
+}
+
+/** Finds a food cooked without fat by any such method, and "Banana" by the "raw" that its short name leaves out. */
+function getKeywords(name: string, { description }: SourceFood): string | undefined {
+  return PLAIN_COOKING_PATTERN.test(name) ? PLAIN_COOKING_KEYWORDS : /\b(raw|cooked)\b/.exec(description)?.[0];
 }
 
 /** Applies the names, aliases, ranks and portions of `commonFoods.csv` to the `sourceFoods` that it lists. */
@@ -66,6 +74,14 @@ export function readCommonFoods(sourceFoods: readonly SourceFood[]): TableFood[]
     const portions = portionSource
       ? rules.map(rule => resolvePortionRule(rule, getSourceFood(portionSource)))
       : extendPortions(rules, food);
-    return { refCode: food.refCode, name, rank, aliases, per100G: food.per100G, portions };
+    return {
+      refCode: food.refCode,
+      name,
+      rank,
+      aliases,
+      keywords: getKeywords(name, food),
+      per100G: food.per100G,
+      portions,
+    };
   });
 }

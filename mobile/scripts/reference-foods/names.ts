@@ -17,11 +17,17 @@ const DESCRIPTION_REPLACEMENTS: Replacement[] = [
   [/^(Pork|Lamb), (fresh|domestic),/, "$1,"],
   [/separable /g, ""],
   [/trimmed to (\S+?) ?" fat/g, '$1" fat'],
-  [/cooked, (boiled|braised|broiled|grilled|roasted|fried|pan-fried|simmered|stewed|baked)/g, "$1"],
+  [/(?<=, )cooked, (boiled|braised|broiled|grilled|roasted|fried|pan-fried|simmered|stewed|baked)/g, "$1"],
   [/boiled, drained/g, "boiled"],
   [/, NFS\b/g, ", average"],
   [/NS as to ([^,]*)/g, "any $1"],
+  [/^Fish, (?!white,|fish|tofu|any )(?=[\w ]+,)/, ""],
+  [/^(Nuts|Seeds), (?!average)/, ""],
 ];
+
+/** Matches the catalog order of "Soup, lentil", which reads better as "lentil soup". */
+const CATEGORY_FIRST_PATTERN =
+  /^(Bread|Cake|Cheese|Cookies?|Crackers|Oil|Pie|Sauce|Soup), (?!average|with|any |from )([\w'-]+(?: [\w'-]+)?)(?=,|$)/;
 
 /** American words, each with the words that replace it in other varieties of English or in everyday use. */
 const SYNONYMS: Replacement[] = [
@@ -55,7 +61,9 @@ export function applyReplacements(text: string, replacements: readonly Replaceme
 }
 
 export function cleanDescription(description: string): string {
-  const name = applyReplacements(description, DESCRIPTION_REPLACEMENTS).trim();
+  const name = applyReplacements(description, DESCRIPTION_REPLACEMENTS)
+    .replace(CATEGORY_FIRST_PATTERN, (_, category: string, kind: string) => `${kind} ${category.toLowerCase()}`)
+    .trim();
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
 

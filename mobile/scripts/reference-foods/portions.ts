@@ -1,7 +1,9 @@
+import { calculateNutrients } from "@/entities/food/model/food";
 import type { Portion } from "@/shared/api";
 import { LIMITS } from "@/shared/api/limits";
 import { getSearchTerms, normalizeSearchText } from "@/shared/lib/searchText";
 import { applyReplacements, type Replacement } from "./names";
+import type { SourceFood } from "./sourceFood";
 
 /** A household measure as USDA states it: `grams` is the weight of `quantity` of them. */
 export interface Measure {
@@ -12,6 +14,7 @@ export interface Measure {
 
 const MAX_LABEL_LENGTH = 24;
 const MAX_DEFAULT_GRAMS = 500;
+const MAX_LIKELY_KCAL = 600;
 const FLUID_OUNCES_PER_CUP = 8;
 /** Units of weight, which the amount sheet offers itself, and measures that nobody logs. */
 const EXCLUDED_MEASURE_PATTERN =
@@ -28,6 +31,7 @@ const LABEL_REPLACEMENTS: Replacement[] = [
   [/^(serving(?! (small|medium|large))|portion|nlea|racc)\b.*/, "serving"],
   [/^\W*(ea|each|item|unit|pieces)\b.*/, "piece"],
   [/\b(approx|about|yield|with(out)? (refuse|skin|bone)|excluding|edible|bone (and skin )?removed|ns as|nfs).*/, ""],
+  [/\b(gerber|heinz|beech.nut|earth's best|mcdonald's|little debbie|\S+ label)\b.*/, ""],
   [/[\s,]+(or )?[\d.].*/, ""],
   [/\s+/g, " "],
   [/ ,/g, ","],
@@ -93,11 +97,14 @@ export function convertMeasuresToPortions(measures: readonly Measure[], foodDesc
 }
 
 /** Moves the most likely helping to the front. A food that has only whole roasts or birds is logged by weight. */
-export function putDefaultPortionFirst(portions: readonly Portion[]): Portion[] {
+export function putDefaultPortionFirst(food: SourceFood): Portion[] {
+  const { portions } = food;
   const helpings = portions.filter(({ grams }) => grams <= MAX_DEFAULT_GRAMS);
+  const likelyHelpings = helpings.filter(
+    ({ label, grams }) =>
+      !/^(package|fl oz|extra)\b/.test(label) && calculateNutrients(food, grams).kcal <= MAX_LIKELY_KCAL,
+  );
   const defaultPortion =
-    helpings.find(({ label }) => /^(slice, )?medium$/.test(label)) ??
-    helpings.find(({ label }) => !/^(package|fl oz|extra)\b/.test(label)) ??
-    helpings[0];
+    likelyHelpings.find(({ label }) => /^(slice, )?medium$/.test(label)) ?? likelyHelpings[0] ?? helpings[0];
   return defaultPortion ? removeDuplicatePortions([defaultPortion, ...portions]) : [];
 }

@@ -1,8 +1,17 @@
 import type { Product } from "@/shared/api";
 import type { Draft } from "@/shared/sync";
 
-/** How likely a search is to mean a food. Common foods have the first three ranks. */
-export const FOOD_RANKS = { staple: 1, frequent: 2, occasional: 3, generic: 4, specialty: 5 } as const;
+/** How likely a search is to mean a food. `commonFoods.csv` assigns the first three ranks, and rules the others. */
+export const FOOD_RANKS = {
+  staple: 1,
+  frequent: 2,
+  occasional: 3,
+  /** A name without qualifiers, such as "Tiramisu". */
+  unqualified: 4,
+  qualified: 5,
+  /** Brands, baby food, regional foods and near-duplicates. */
+  specialty: 6,
+} as const;
 
 export type FoodRank = (typeof FOOD_RANKS)[keyof typeof FOOD_RANKS];
 

@@ -1,14 +1,14 @@
 import { getSearchTerms, normalizeSearchText } from "@/shared/lib/searchText";
 
 const FIELD_SEPARATOR = "|";
-const CONNECTIVES = new Set(["a", "and", "in", "n", "of", "on", "with"]);
+const CONNECTIVES = new Set(["a", "an", "and", "in", "n", "of", "on", "with"]);
 
 /** What a food is matched by. */
-export interface SearchDocument {
-  /** The terms of each name that identifies the food by itself: its title and its aliases. */
+interface SearchDocument {
+  /** The terms of the food's title, followed by those of each alias. */
   titles: string[][];
-  /** Every term, including those of qualifiers and keywords. */
-  terms: string[];
+  /** The terms of its qualifiers, brand and keywords. */
+  otherTerms: string[];
 }
 
 /** Returns `name` without its qualifiers: "White rice" for "White rice, cooked". */
@@ -33,5 +33,5 @@ export function formatSearchDocument(names: readonly string[], keywords = ""): s
 
 export function parseSearchDocument(searchText: string): SearchDocument {
   const fields = searchText.split(FIELD_SEPARATOR).map(field => field.split(" "));
-  return { titles: fields.slice(0, -1).map(removeConnectives), terms: fields.flat() };
+  return { titles: fields.slice(0, -1).map(removeConnectives), otherTerms: fields.at(-1) ?? [] };
 }

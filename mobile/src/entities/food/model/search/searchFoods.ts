@@ -11,8 +11,8 @@ const MAX_SCORED_ROW_COUNT = 250;
 /** Words that do not change a food's values. They are ignored if no food has them. */
 const OPTIONAL_TERMS = new Set(
   getSearchTerms(
-    "organic homemade fresh frozen plain regular natural ripe leftover cold hot warm small medium large big mini " +
-      "sliced chopped diced grated shredded toasted slice piece bowl cup glass fillet free range my some the",
+    "organic homemade fresh frozen plain regular natural ripe leftover overnight cold hot warm small medium large big mini " +
+      "sliced chopped diced grated shredded toasted slice piece cup glass fillet free range my some the",
   ),
 );
 

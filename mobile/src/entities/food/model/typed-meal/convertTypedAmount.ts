@@ -7,8 +7,6 @@ import { findUnit, type TypedUnit } from "./typedUnits";
 const PIECE_UNIT = findUnit("piece");
 /** Portions of several pieces: "10 almonds" is not ten handfuls. */
 const BULK_LABEL_PATTERN = /\b(serving|bowl|plate|handful|bag|package)\b/;
-/** Portions that a count stands for if the food has no pieces: "2 lentil soup" is two bowls. */
-const HELPING_LABEL_PATTERN = /\b(serving|bowl|plate)\b/;
 
 /** Returns the portion that is one of the food named by `queryTerms`. */
 function findPiecePortion(portions: readonly Portion[], queryTerms: readonly string[]): Portion | undefined {
@@ -31,7 +29,7 @@ function findUnitPortion(
 function findPortion(portions: readonly Portion[], unit: TypedUnit | undefined, query: string): Portion | undefined {
   const queryTerms = getSearchTerms(query);
   if (!unit) {
-    return findPiecePortion(portions, queryTerms) ?? portions.find(({ label }) => HELPING_LABEL_PATTERN.test(label));
+    return findPiecePortion(portions, queryTerms);
   }
   // A piece of pizza is not the portion labelled "pizza", so the query does not choose here.
   return (
@@ -46,6 +44,10 @@ function findGramsPerMilliliter(portions: readonly Portion[]): number | undefine
   })[0];
 }
 
+export function multiplyPortion({ label, grams }: Portion, quantity: number): Amount {
+  return { grams: quantity * grams, portion: { label, quantity } };
+}
+
 /** Returns the weight of a typed amount of the food named `query`, or undefined if its `portions` do not give one. */
 export function convertTypedAmount(
   { quantity, unit }: TypedAmount,
@@ -57,7 +59,7 @@ export function convertTypedAmount(
   }
   const portion = findPortion(portions, unit, query);
   if (portion) {
-    return { grams: quantity * portion.grams, portion: { label: portion.label, quantity } };
+    return multiplyPortion(portion, quantity);
   }
   const density = findGramsPerMilliliter(portions);
   return unit?.kind === "volume" && density ? { grams: quantity * unit.milliliters * density } : undefined;

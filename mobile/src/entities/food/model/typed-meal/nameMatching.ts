@@ -20,10 +20,26 @@ function hasName(item: LibraryItem, text: string): boolean {
   return normalizeSearchText(item.record.name) === normalizeSearchText(text);
 }
 
-/** Tells whether `text` is the whole title of some item, such as "3 bean chili" or "Big Mac". */
-export function isItemTitle(text: string, findItems: FindItems): boolean {
-  const title = getTerms(text).join();
-  return findItems(text).some(item => getTitleTerms(item).join() === title);
+/** Returns the terms of each clause of the item's name. A percentage is left out, since it is never a count. */
+function getClauses(item: LibraryItem): string[][] {
+  return item.record.name
+    .replace(/[\d.,]+ ?%/g, "")
+    .split(/[,()]/)
+    .map(getTerms);
+}
+
+function startsWithPhrase(terms: readonly string[], prefixes: readonly string[]): boolean {
+  return prefixes.every((prefix, index) => terms[index]?.startsWith(prefix));
+}
+
+/** Tells whether `text` is a whole clause of some item's name, such as "3 bean chili", "7up" or "Big Mac". */
+export function isItemName(text: string, findItems: FindItems): boolean {
+  const phrase = getTerms(text).join();
+  return findItems(text).some(item => getClauses(item).some(clause => clause.join() === phrase));
+}
+
+export function hasNamePrefix(item: LibraryItem, text: string): boolean {
+  return startsWithPhrase(getClauses(item).flat(), getTerms(text));
 }
 
 /**
@@ -42,10 +58,6 @@ export function findNamedItem(query: string, findItems: FindItems): LibraryItem 
   );
 }
 
-function containsPhrase(terms: readonly string[], prefixes: readonly string[]): boolean {
-  return terms.some((_, start) => prefixes.every((prefix, offset) => terms[start + offset]?.startsWith(prefix)));
-}
-
 /** Tells whether `lastPart` describes the best match of `text`, as in "rice, cooked" and "rice, brown". */
 function endsWithQualifier(text: string, lastPart: string, findItems: FindItems): boolean {
   const item = findNamedItem(text, findItems);
@@ -58,7 +70,8 @@ function endsWithQualifier(text: string, lastPart: string, findItems: FindItems)
   const isMixedDish = getTerms(item.record.name).some(term => CONJUNCTIONS.includes(term) && !terms.includes(term));
   const isOutsideTitle = !lastTerms.some(term => titleTerms.includes(term));
   const completesTitle = titleTerms.every(term => terms.includes(term));
-  if (isMixedDish || !(isOutsideTitle || completesTitle)) {
+  const isRepetition = terms.slice(0, -lastTerms.length).some(term => lastTerms.includes(term));
+  if (isMixedDish || isRepetition || !(isOutsideTitle || completesTitle)) {
     return false;
   }
   // "Milk, oats" lists two foods although it also matches "Oat milk".
@@ -74,7 +87,7 @@ export function isSingleName(text: string, lastPart: string, findItems: FindItem
   const isSpelledAsName = findItems(text).some(item =>
     hasName(item, text)
       ? getTitleTerms(item).length === titleLength
-      : hasConjunction && containsPhrase(getTitleTerms(item), terms),
+      : hasConjunction && startsWithPhrase(getTitleTerms(item), terms),
   );
   return isSpelledAsName || endsWithQualifier(text, lastPart, findItems);
 }

@@ -1,15 +1,19 @@
+import type { Portion } from "@/shared/api";
 import { LIMITS } from "@/shared/api/limits";
 import type { Amount } from "@/shared/lib/amount";
 import { parseNumber, type DecimalSeparator } from "@/shared/lib/parseNumber";
 import { convertProductToFood, convertRecipeToFood, getDefaultAmount, type LibraryLookup } from "../food";
 import type { LibraryItem } from "../libraryItem";
 import { memoize } from "../search/memoize";
-import { convertTypedAmount } from "./convertTypedAmount";
+import { convertTypedAmount, multiplyPortion } from "./convertTypedAmount";
 import type { MealLine, ParsedMealText } from "./mealLine";
 import { findNamedItem, type FindItems } from "./nameMatching";
+import type { TypedAmount } from "./parseFoodText";
 import { splitMealText, type MealPart } from "./splitMealText";
 
 const MAX_TEXT_LENGTH = 1000;
+const MAX_IMPLIED_SERVING_COUNT = 2;
+const SERVING_LABEL_PATTERN = /\b(serving|bowl)\b/;
 /** Excludes fractions, which start an amount such as `1/2 avocado`. */
 const CALORIES_PATTERN = /^([\d.,'’\s]+)(?:k?cals?|calories?)?$/i;
 
@@ -29,6 +33,17 @@ function validateAmount(amount: Amount, amountSource: MealLine["amountSource"]):
     : { problem: "amountOutOfRange" };
 }
 
+/** Reads a count of a food that has no pieces as servings: "2 lentil soup" is two bowls, but "10 fries" is unknown. */
+function convertToServings(
+  { quantity, unit }: TypedAmount,
+  portions: readonly Portion[],
+  item: LibraryItem,
+): Amount | undefined {
+  const portion = portions.find(({ label }) => SERVING_LABEL_PATTERN.test(label));
+  const isPlausible = item.record.source !== "reference" || quantity <= MAX_IMPLIED_SERVING_COUNT;
+  return portion && !unit && isPlausible ? multiplyPortion(portion, quantity) : undefined;
+}
+
 function resolveAmount(part: MealPart, item: LibraryItem, options: MealTextOptions): ResolvedAmount {
   if (item.type === "template") {
     const isWholeTemplate = !part.amount || (part.amount.quantity === 1 && !part.amount.unit);
@@ -37,7 +52,8 @@ function resolveAmount(part: MealPart, item: LibraryItem, options: MealTextOptio
   const food =
     item.type === "product" ? convertProductToFood(item.record) : convertRecipeToFood(item.record, options.lookup);
   if (part.amount) {
-    const amount = convertTypedAmount(part.amount, food.portions, part.query);
+    const amount =
+      convertTypedAmount(part.amount, food.portions, part.query) ?? convertToServings(part.amount, food.portions, item);
     return amount ? validateAmount(amount, "typed") : { problem: "inconvertibleUnit" };
   }
   const lastAmount = options.getLastAmount(food.id);

@@ -1,10 +1,9 @@
 import type { DecimalSeparator } from "@/shared/lib/parseNumber";
-import { findNamedItem, isItemTitle, isSingleName, type FindItems } from "./nameMatching";
+import { findNamedItem, hasNamePrefix, isItemName, isSingleName, type FindItems } from "./nameMatching";
 import { parseFoodText, type FoodText } from "./parseFoodText";
 
 /** A run of list separators. A comma between digits belongs to a number. */
 const SEPARATOR_PATTERN = /((?:(?<!\d),|,(?!\d)|[;+]| (?:and(?! a half\b)|with|plus|&)(?= |$))+)/i;
-const ARTICLE_PATTERN = /^an? /i;
 
 export interface MealPart extends FoodText {
   text: string;
@@ -15,10 +14,10 @@ interface SplitOptions {
   findItems: FindItems;
 }
 
-/** Tells whether the food that `query` names also matches the number in `text`, as for "7up" and "omega 3". */
-function isNumberInName(text: string, query: string, findItems: FindItems): boolean {
-  const item = ARTICLE_PATTERN.test(text) ? undefined : findNamedItem(text, findItems);
-  return item !== undefined && item.record.id === findNamedItem(query, findItems)?.record.id;
+/** Tells whether the number or size in `text` is part of a name, even a half-typed one such as "3 bean ch". */
+function isAmountInName(text: string, query: string, findItems: FindItems): boolean {
+  const item = findNamedItem(query, findItems);
+  return (item !== undefined && hasNamePrefix(item, text)) || isItemName(text, findItems);
 }
 
 /** Parses `text`, and returns to the name any number or unit that belongs to it. */
@@ -28,10 +27,10 @@ function parsePart(text: string, { decimalSeparator, findItems }: SplitOptions):
   if (!amount || !query || isMeasured) {
     return { text, query, amount };
   }
-  if (isItemTitle(text, findItems) || (!amount.unit && isNumberInName(text, query, findItems))) {
+  if (isAmountInName(text, query, findItems)) {
     return { text, query: text };
   }
-  return unitAndQuery !== query && isItemTitle(unitAndQuery, findItems)
+  return unitAndQuery !== query && isItemName(unitAndQuery, findItems)
     ? { text, query: unitAndQuery, amount: { quantity: amount.quantity } }
     : { text, query, amount };
 }

@@ -10,7 +10,15 @@ export type TypedUnit =
 const OUNCE_GRAMS = WEIGHT_UNITS.imperial.size;
 const FLUID_OUNCE_ML = VOLUME_UNITS.imperial.size;
 
-const SIZES = [["extra small"], ["small"], ["medium", "med"], ["large", "big"], ["extra large", "xl"], ["jumbo"]];
+const SIZES = [
+  ["mini"],
+  ["extra small"],
+  ["small"],
+  ["medium", "med"],
+  ["large", "big"],
+  ["extra large", "xl"],
+  ["jumbo"],
+];
 
 const MEASURES = [
   [SERVING_LABEL, "portion"],
