@@ -19,6 +19,12 @@ module.exports = {
       ...sharedConfig,
       displayName: "native",
       preset: "jest-expo",
+      moduleNameMapper: {
+        ...sharedConfig.moduleNameMapper,
+        // Metro takes this source too. Babel cannot find the worklets in the CommonJS build.
+        "^react-native-gesture-handler/ReanimatedSwipeable$":
+          "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+      },
       testMatch: ["**/*.test.tsx", "**/adapters/**/*.test.ts"],
       setupFilesAfterEnv: ["<rootDir>/dev/testing/setUpNativeMocks.ts"],
     },

@@ -2,6 +2,7 @@ import { getAdapter } from "axios";
 import { appStateMonitor } from "@/app/adapters/appStateMonitor";
 import { createDeviceClock } from "@/app/adapters/deviceClock";
 import type { NetworkMonitor, Services, SessionTokenStorage } from "@/shared/services";
+import { browserFileDialog } from "./browserFileDialog";
 import { BrowserTimePicker } from "./BrowserTimePicker";
 import { loadIndexedDbStorage } from "./indexedDbStorage";
 
@@ -43,6 +44,7 @@ export async function createBrowserServices(): Promise<Services> {
     networkMonitor,
     foregroundMonitor: appStateMonitor,
     shareDialog: { shareMessage: async message => void window.prompt("Copy this message to share it", message) },
+    fileDialog: browserFileDialog,
     timePicker: BrowserTimePicker,
   };
 }

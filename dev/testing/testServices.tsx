@@ -1,4 +1,5 @@
 import { TextInput } from "react-native";
+import { createFakeFileDialog } from "../fakes/fakeFileDialog";
 import { createSyncServices } from "../fakes/syncServices";
 
 function TextTimePicker({ label, value, onChange }) {
@@ -12,6 +13,7 @@ export function createTestServices(server?) {
     ...createSyncServices(server),
     sharedMessages,
     shareDialog: { shareMessage: async message => void sharedMessages.push(message) },
+    fileDialog: createFakeFileDialog(),
     timePicker: TextTimePicker,
   };
 }

@@ -6,6 +6,7 @@ import { parseApiBaseUrl } from "./apiBaseUrl";
 import { appStateMonitor } from "./appStateMonitor";
 import { createDeviceClock } from "./deviceClock";
 import { createMmkvStorage } from "./mmkvStorage";
+import { nativeFileDialog } from "./nativeFileDialog";
 import { NativeTimePicker } from "./NativeTimePicker";
 import { createNetInfoMonitor } from "./netInfoMonitor";
 import { secureTokenStorage } from "./secureTokenStorage";
@@ -26,6 +27,7 @@ export function createNativeServices(): Services {
         await Share.share({ message });
       },
     },
+    fileDialog: nativeFileDialog,
     timePicker: NativeTimePicker,
   };
 }

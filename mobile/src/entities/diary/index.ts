@@ -1,3 +1,3 @@
-export { describeEntryAmount, describeKcalBalance } from "./model/descriptions";
-export { listMealEntries, logEntries, selectMealEntries, updateEntries } from "./model/entries";
+export { describeEntryAmount, describeFoods, describeKcalBalance } from "./model/descriptions";
+export { deleteEntries, listMealEntries, logEntries, selectMealEntries, updateEntries } from "./model/entries";
 export { getMealForTime, MEALS, USUAL_MEAL_TIMES, type MealSlot } from "./model/meals";

@@ -1,1 +1,2 @@
+export type * from "./fileDialog";
 export * from "./services";

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 import type { Clock, TimeOfDay } from "@/shared/lib/localTime";
+import type { FileDialog } from "./fileDialog";
 
 /** One synchronous key-value instance. It has no transactions, and `set` can throw. */
 export interface KeyValueStorage {
@@ -62,6 +63,7 @@ export interface Services {
   networkMonitor: NetworkMonitor;
   foregroundMonitor: ForegroundMonitor;
   shareDialog: ShareDialog;
+  fileDialog: FileDialog;
   /** A compact control that shows a time of day and opens the platform's picker. */
   timePicker: ComponentType<TimePickerProps>;
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import type { MealSlot } from "@/entities/diary";
 import { useEntryActions } from "@/entities/diary/ui";
+import { useCopySheets } from "@/features/copy-entries";
 import type { DiaryEntry } from "@/shared/api";
 import { useToday } from "@/shared/context";
 import { joinDetails, useFormatter } from "@/shared/i18n";
@@ -13,6 +14,7 @@ export function useMealMenu(): (slot: MealSlot, entries: readonly DiaryEntry[]) 
   const { formatKcal, formatRelativeDate } = useFormatter();
   const { openMenu } = useSheets();
   const { deleteWithUndo } = useEntryActions();
+  const { openMealCopy, openDayCopy } = useCopySheets();
   const today = useToday();
 
   return (slot, entries) =>
@@ -20,6 +22,8 @@ export function useMealMenu(): (slot: MealSlot, entries: readonly DiaryEntry[]) 
       title: t(`diary.meals.${slot.meal}`),
       detail: joinDetails(formatRelativeDate(slot.date, today), formatKcal(sumNutrients(entries).kcal)),
       actions: [
+        { icon: "copy-outline", label: t("copyEntries.copyMeal"), onPress: () => openMealCopy(slot) },
+        { icon: "calendar-outline", label: t("copyEntries.copyDay"), onPress: () => openDayCopy(slot.date) },
         {
           icon: "trash-outline",
           label: t("today.clearMeal"),

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSelectedDate } from "@/entities/diary/ui";
 import { EntryRow } from "@/features/edit-entry";
+import { HabitChecklist } from "@/features/habit-tracker";
 import { FirstPullNotice } from "@/features/sync-status";
 import { WaterCard } from "@/features/water-log";
 import { useRecords } from "@/shared/context";
@@ -32,6 +33,7 @@ export function TodayScreen(): ReactElement {
         renderItem={renderDayRow}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
+        ListFooterComponent={<HabitChecklist date={selectedDate} />}
         ListHeaderComponent={
           <View style={styles.summary}>
             <FirstPullNotice />

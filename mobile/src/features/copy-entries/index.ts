@@ -1,0 +1,1 @@
+export { useCopySheets } from "./ui/useCopySheets";

@@ -1,0 +1,1 @@
+export { HabitChecklist } from "./ui/HabitChecklist";

@@ -1,0 +1,1 @@
+export const diarySearch = {} as const;
