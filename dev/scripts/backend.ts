@@ -28,7 +28,7 @@ function buildServer(supervisor: ProcessSupervisor): Promise<void> {
   return supervisor.runCommand({
     name: "go build",
     executable: "go",
-    args: ["-C", API_DIRECTORY, "build", "-buildvcs=false", "-o", SERVER_EXECUTABLE, "./cmd/server"],
+    args: ["-C", API_DIRECTORY, "build", "-buildvcs=false", "-trimpath", "-o", SERVER_EXECUTABLE, "./cmd/server"],
     // With GOTMPDIR on the output's file system, concurrent builds replace the executable atomically.
     variables: { ...process.env, GOTMPDIR: CACHE_DIRECTORY },
   });

@@ -23,12 +23,12 @@ void runScript(async supervisor => {
   const platformArgs = PLATFORMS.flatMap(platform => ["--platform", platform]);
   const args = [
     "export",
-    "mobile",
     ...platformArgs,
     ...bytecodeArgs,
     "--source-maps",
     "--output-dir",
     OUTPUT_DIRECTORY,
+    "mobile",
   ];
   await supervisor.runCommand(createExpoCommand(args, { EXPO_PUBLIC_API_URL: "https://api.example.com" }));
 

@@ -18,7 +18,7 @@ export function hasWebBuild(): boolean {
  * server address: the page must set `globalThis.dayplateApiUrl` before it loads.
  */
 export function exportWebBuild(): Promise<void> {
-  const args = ["export", "dev", "--platform", "web", "--no-minify", "--output-dir", BUILD_DIRECTORY];
+  const args = ["export", "--platform", "web", "--no-minify", "--output-dir", BUILD_DIRECTORY, "dev"];
   return new ProcessSupervisor().runCommand(createExpoCommand(args, { EXPO_PUBLIC_API_URL: undefined }));
 }
 
