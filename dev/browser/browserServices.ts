@@ -2,6 +2,7 @@ import { getAdapter } from "axios";
 import { appStateMonitor } from "@/app/adapters/appStateMonitor";
 import { createDeviceClock } from "@/app/adapters/deviceClock";
 import type { NetworkMonitor, Services, SessionTokenStorage } from "@/shared/services";
+import { createFakeReminderScheduler, type FakeReminderScheduler } from "../fakes/fakeReminderScheduler";
 import { browserFileDialog } from "./browserFileDialog";
 import { BrowserTimePicker } from "./BrowserTimePicker";
 import { loadIndexedDbStorage } from "./indexedDbStorage";
@@ -9,6 +10,8 @@ import { loadIndexedDbStorage } from "./indexedDbStorage";
 declare global {
   /** Set by the end-to-end tests, whose build has no server address. */
   var dayplateApiUrl: string | undefined;
+  /** Lets the end-to-end tests and the browser console play the part of the phone. */
+  var dayplateReminders: FakeReminderScheduler;
 }
 
 const TOKEN_KEY = "sessionToken";
@@ -33,11 +36,13 @@ const networkMonitor: NetworkMonitor = {
 
 /** Stand-ins for the phone's services, so that the app runs in a browser against the real server. */
 export async function createBrowserServices(): Promise<Services> {
+  const clock = createDeviceClock();
+  globalThis.dayplateReminders = createFakeReminderScheduler(clock);
   return {
     apiBaseUrl: globalThis.dayplateApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? "",
     httpAdapter: getAdapter("xhr"),
     openWebSocket: url => new WebSocket(url),
-    clock: createDeviceClock(),
+    clock,
     createId: () => crypto.randomUUID(),
     storage: await loadIndexedDbStorage(),
     sessionTokenStorage,
@@ -45,6 +50,7 @@ export async function createBrowserServices(): Promise<Services> {
     foregroundMonitor: appStateMonitor,
     shareDialog: { shareMessage: async message => void window.prompt("Copy this message to share it", message) },
     fileDialog: browserFileDialog,
+    reminderScheduler: globalThis.dayplateReminders,
     timePicker: BrowserTimePicker,
   };
 }

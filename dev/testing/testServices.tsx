@@ -1,5 +1,6 @@
 import { TextInput } from "react-native";
 import { createFakeFileDialog } from "../fakes/fakeFileDialog";
+import { createFakeReminderScheduler } from "../fakes/fakeReminderScheduler";
 import { createSyncServices } from "../fakes/syncServices";
 
 function TextTimePicker({ label, value, onChange }) {
@@ -9,11 +10,13 @@ function TextTimePicker({ label, value, onChange }) {
 /** Returns the fakes of one device. `sharedMessages` collects what the share dialog was given. */
 export function createTestServices(server?) {
   const sharedMessages = [];
+  const syncServices = createSyncServices(server);
   return {
-    ...createSyncServices(server),
+    ...syncServices,
     sharedMessages,
     shareDialog: { shareMessage: async message => void sharedMessages.push(message) },
     fileDialog: createFakeFileDialog(),
+    reminderScheduler: createFakeReminderScheduler(syncServices.clock),
     timePicker: TextTimePicker,
   };
 }

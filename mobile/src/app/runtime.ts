@@ -1,3 +1,4 @@
+import { startReminders } from "@/features/reminders";
 import type { Services } from "@/shared/services";
 import { createSessionManager, type SessionManager } from "@/shared/session";
 
@@ -10,5 +11,13 @@ export interface Runtime {
 
 export function startRuntime(services: Services): Runtime {
   const sessionManager = createSessionManager(services);
-  return { services, sessionManager, stop: sessionManager.dispose };
+  const stopReminders = startReminders(services, sessionManager);
+  return {
+    services,
+    sessionManager,
+    stop() {
+      stopReminders();
+      sessionManager.dispose();
+    },
+  };
 }

@@ -1,7 +1,7 @@
 import { getAdapter } from "axios";
 import { randomUUID } from "expo-crypto";
 import { Share } from "react-native";
-import type { Services } from "@/shared/services";
+import { DEVICE_STORAGE_ID, type Services } from "@/shared/services";
 import { parseApiBaseUrl } from "./apiBaseUrl";
 import { appStateMonitor } from "./appStateMonitor";
 import { createDeviceClock } from "./deviceClock";
@@ -9,16 +9,18 @@ import { createMmkvStorage } from "./mmkvStorage";
 import { nativeFileDialog } from "./nativeFileDialog";
 import { NativeTimePicker } from "./NativeTimePicker";
 import { createNetInfoMonitor } from "./netInfoMonitor";
+import { createNotifeeReminderScheduler } from "./notifeeReminderScheduler";
 import { secureTokenStorage } from "./secureTokenStorage";
 
 export function createNativeServices(): Services {
+  const storage = createMmkvStorage();
   return {
     apiBaseUrl: parseApiBaseUrl(process.env.EXPO_PUBLIC_API_URL, { allowsHttp: __DEV__ }),
     httpAdapter: getAdapter("xhr"),
     openWebSocket: url => new WebSocket(url),
     clock: createDeviceClock(),
     createId: randomUUID,
-    storage: createMmkvStorage(),
+    storage,
     sessionTokenStorage: secureTokenStorage,
     networkMonitor: createNetInfoMonitor(),
     foregroundMonitor: appStateMonitor,
@@ -28,6 +30,7 @@ export function createNativeServices(): Services {
       },
     },
     fileDialog: nativeFileDialog,
+    reminderScheduler: createNotifeeReminderScheduler(storage.openInstance(DEVICE_STORAGE_ID)),
     timePicker: NativeTimePicker,
   };
 }

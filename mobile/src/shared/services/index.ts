@@ -1,2 +1,3 @@
 export type * from "./fileDialog";
+export type * from "./reminderScheduler";
 export * from "./services";

@@ -1,0 +1,1 @@
+export { startReminders } from "./model/startReminders";
