@@ -73,6 +73,8 @@ func New(ctx context.Context, options Options) (*Server, error) {
 	}
 	redisOptions := *settings.Redis
 	redisOptions.ContextTimeoutEnabled = true
+	// Commands are retried already. Retrying each dial too would delay a 503 and shutdown while Redis is down.
+	redisOptions.DialerRetries = 1
 	s := &Server{db: db, redis: redis.NewClient(&redisOptions)}
 
 	// Servers that share a Redis but not a database must not receive each other's jobs and events.
@@ -108,7 +110,7 @@ func New(ctx context.Context, options Options) (*Server, error) {
 		},
 	})
 	s.worker = jobs.Worker{
-		Redis:         *settings.Redis,
+		Redis:         redisOptions,
 		QueueName:     namespace,
 		PurgeSchedule: options.PurgeSchedule,
 		Accounts:      accounts,
