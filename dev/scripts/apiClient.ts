@@ -2,6 +2,8 @@ import type { ApiSchemas, AuthResponse, Problem } from "@/shared/api";
 import { LIMITS } from "@/shared/api/limits";
 import type { Change } from "@/shared/sync";
 
+const NO_CONTENT_STATUS = 204;
+
 export type Credentials = ApiSchemas["Credentials"];
 
 export interface ApiSession {
@@ -32,7 +34,7 @@ export async function sendRequest<ResponseBody>(
   if (!response.ok) {
     throw new ApiError(response.url, await response.json());
   }
-  return response.json();
+  return (response.status === NO_CONTENT_STATUS ? undefined : await response.json()) as ResponseBody;
 }
 
 export async function createSession(
