@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { ProductEditorScreen } from "@/features/product-editor";
+import { ProductScreen } from "@/widgets/library";
 
 export default function ProductRoute(): ReactElement {
   const { id, name } = useLocalSearchParams<{ id: string; name?: string }>();
-  return <ProductEditorScreen productId={id} initialName={name} />;
+  return <ProductScreen id={id} name={name} />;
 }

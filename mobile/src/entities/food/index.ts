@@ -1,4 +1,5 @@
 export { convertEntryToFood, createEntryContent, isLoggableAmount } from "./model/entryContent";
+export { findLibraryItem } from "./model/findLibraryItem";
 export {
   calculateNutrients,
   calculateRecipeTotals,
@@ -11,10 +12,15 @@ export {
   type Food,
   type LibraryLookup,
 } from "./model/food";
+export { getDisplayedFood } from "./model/foodReferences";
 export { describeEnergyDensity, describeLibraryItem } from "./model/itemDescriptions";
+export { appendNameSuffix, sortItemsByName } from "./model/itemNames";
 export type { FoodItem, LibraryItem } from "./model/libraryItem";
 export { createLibrarySearch, listOwnItems } from "./model/librarySearch";
+export { describeLoggingProblem, describeRecipeProblem, describeTemplateProblem } from "./model/loggingProblems";
+export { calculateServingNutrients, getServingsRules, saveRecipe, type RecipeFields } from "./model/recipes";
 export { storeReferenceProducts } from "./model/referenceProducts";
 export { saveProduct, type ProductFields } from "./model/saveProduct";
 export { filterLibraryItems } from "./model/search/filterLibraryItems";
-export { getTemplateItemContent, listTemplateContents } from "./model/templateContents";
+export { calculateTemplateTotals, getTemplateItemAmount, listTemplateContents } from "./model/templateContents";
+export { convertEntryToTemplateItem, createTemplateItem } from "./model/templateItems";

@@ -1,3 +1,11 @@
 export { AmountSheet } from "./AmountSheet";
+export { EditorFoodList } from "./EditorFoodList";
+export { EditorScreen, type SaveEdits } from "./EditorScreen";
 export { FoodResultList } from "./FoodResultList";
+export { IngredientRow } from "./IngredientRow";
+export { RemoveFoodButton } from "./RemoveFoodButton";
+export { ServingsStepper } from "./ServingsStepper";
+export { TemplateItemRow } from "./TemplateItemRow";
+export { useFoodPicker } from "./useFoodPicker";
+export { useLibraryLookup } from "./useLibraryLookup";
 export { useProductCreation } from "./useProductCreation";

@@ -1,1 +1,21 @@
-export const cookingMode = {} as const;
+export const cookingMode = {
+  title: "Cooking",
+  reset: "Reset",
+  hint: "Change any amount and the rest follow.",
+  originalScale: "As written",
+  scale: "{{factor}}× the recipe",
+  originalAmount: "was {{weight}}",
+  ingredientAmount: "{{name}} amount",
+  logPortion: "Log portion",
+  dish: "dish",
+  dishFraction: "{{fraction}} dish",
+  saveAsNew: "Save as new recipe",
+  saveRecipe: "Save recipe",
+  scaleSuffix: "({{factor}}×)",
+  roundedServings: "These amounts make {{servings}}. A saved recipe needs a whole number, up to {{max}}.",
+  overLimit: "{{name}} comes to {{weight}}, and a saved recipe takes up to {{max}}. Scale it down first.",
+  cookedDish: "The cooked dish",
+  missingTitle: "This recipe isn’t here",
+  missingMessage: "It may not have reached this phone yet.",
+  openLibrary: "Open Library",
+} as const;

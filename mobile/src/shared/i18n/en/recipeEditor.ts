@@ -1,1 +1,18 @@
-export const recipeEditor = {} as const;
+export const recipeEditor = {
+  perServing: "Per serving",
+  total: "Total {{kcal}}",
+  ingredients: "Ingredients",
+  addIngredient: "Add ingredient",
+  noIngredients: "Add what goes in, and the values fill in.",
+  searchLabel: "Search foods",
+  addToRecipe: "Add to recipe",
+  servingEffect: "The recipe comes to {{kcal}} per serving",
+  ingredientsRequired: "Add at least one ingredient.",
+  tooManyIngredients: "A recipe holds up to {{max}} ingredients.",
+  cookedWeight: "Cooked weight (optional)",
+  cookedWeightHint: "Weigh the finished dish, and portions logged by weight come out right.",
+  notes: "Notes",
+  notesPlaceholder: "Steps, oven temperature, tips",
+  saved: "Recipe saved",
+  cook: "Cook",
+} as const;

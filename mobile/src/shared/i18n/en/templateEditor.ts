@@ -1,1 +1,16 @@
-export const templateEditor = {} as const;
+export const templateEditor = {
+  total: "Total",
+  items: "Items",
+  addItem: "Add item",
+  noItems: "Add the products and recipes that make up this meal.",
+  searchLabel: "Search foods and recipes",
+  addToTemplate: "Add to template",
+  editItem: "Edit item",
+  totalEffect: "The template comes to {{kcal}}",
+  itemsRequired: "Add at least one item.",
+  tooManyItems: "A template holds up to {{max}} items.",
+  saved: "Template saved",
+  apply: "Apply",
+  saveMeal: "Save as template",
+  mealTemplateName: "Usual {{meal}}",
+} as const;

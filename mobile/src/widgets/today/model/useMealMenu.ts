@@ -1,9 +1,10 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import type { MealSlot } from "@/entities/diary";
 import { useEntryActions } from "@/entities/diary/ui";
 import { useCopySheets } from "@/features/copy-entries";
 import type { DiaryEntry } from "@/shared/api";
-import { useToday } from "@/shared/context";
+import { useAccountSession, useToday } from "@/shared/context";
 import { joinDetails, useFormatter } from "@/shared/i18n";
 import { sumNutrients } from "@/shared/lib/nutrients";
 import { attemptWrite, useSheets } from "@/shared/ui";
@@ -15,6 +16,7 @@ export function useMealMenu(): (slot: MealSlot, entries: readonly DiaryEntry[]) 
   const { openMenu } = useSheets();
   const { deleteWithUndo } = useEntryActions();
   const { openMealCopy, openDayCopy } = useCopySheets();
+  const { createId } = useAccountSession();
   const today = useToday();
 
   return (slot, entries) =>
@@ -24,6 +26,11 @@ export function useMealMenu(): (slot: MealSlot, entries: readonly DiaryEntry[]) 
       actions: [
         { icon: "copy-outline", label: t("copyEntries.copyMeal"), onPress: () => openMealCopy(slot) },
         { icon: "calendar-outline", label: t("copyEntries.copyDay"), onPress: () => openDayCopy(slot.date) },
+        {
+          icon: "albums-outline",
+          label: t("templateEditor.saveMeal"),
+          onPress: () => router.push({ pathname: "/template/[id]", params: { id: createId(), ...slot } }),
+        },
         {
           icon: "trash-outline",
           label: t("today.clearMeal"),

@@ -1,0 +1,1 @@
+export { CookingScreen } from "./ui/CookingScreen";

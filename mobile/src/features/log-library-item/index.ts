@@ -1,0 +1,1 @@
+export { useLogSheet } from "./ui/useLogSheet";

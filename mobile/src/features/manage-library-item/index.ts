@@ -1,0 +1,1 @@
+export { useItemManagement } from "./ui/useItemManagement";

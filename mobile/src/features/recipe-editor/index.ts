@@ -1,0 +1,1 @@
+export { RecipeEditorScreen } from "./ui/RecipeEditorScreen";

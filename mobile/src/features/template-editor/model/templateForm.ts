@@ -1,0 +1,34 @@
+import { z } from "zod";
+import { listMealEntries, type MealSlot } from "@/entities/diary";
+import { convertEntryToTemplateItem } from "@/entities/food";
+import { LIMITS, type Template, type TemplateItem } from "@/shared/api";
+import { i18n } from "@/shared/i18n";
+import { createNameSchema } from "@/shared/lib/fieldSchemas";
+import type { ActionContext } from "@/shared/session";
+
+/** The fields of a template that the user edits. */
+export type TemplateFields = Pick<Template, "name" | "items">;
+
+export function createTemplateSchema(): z.ZodType<TemplateFields, TemplateFields> {
+  return z.object({
+    name: createNameSchema(LIMITS.maxFoodNameLength),
+    items: z
+      .array(z.custom<TemplateItem>())
+      .min(1, i18n.t("templateEditor.itemsRequired"))
+      .max(LIMITS.maxTemplateItemCount, i18n.t("templateEditor.tooManyItems", { max: LIMITS.maxTemplateItemCount })),
+  });
+}
+
+/** Returns an unsaved template with one item for each entry of `slot`. */
+export function createTemplateFromMeal({ store, createId }: ActionContext, slot: MealSlot): TemplateFields {
+  return {
+    name: i18n.t("templateEditor.mealTemplateName", { meal: i18n.t(`diary.mealsInSentence.${slot.meal}`) }),
+    items: listMealEntries(store, slot).map(entry => convertEntryToTemplateItem(createId(), entry, store)),
+  };
+}
+
+/** Creates the template `id` as the user's own, or updates it and keeps its other fields. It restores a deleted one. */
+export function saveTemplate({ store }: ActionContext, id: string, fields: TemplateFields): void {
+  const record = { source: "user" as const, ...store.getRecord("template", id), ...fields, id, deleted: false };
+  store.saveChanges([{ type: "template", record }]);
+}

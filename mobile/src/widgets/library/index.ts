@@ -1,0 +1,2 @@
+export { ProductScreen, RecipeScreen, TemplateScreen } from "./ui/itemScreens";
+export { LibraryScreen } from "./ui/LibraryScreen";

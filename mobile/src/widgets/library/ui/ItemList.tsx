@@ -1,0 +1,93 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useIsFocused } from "expo-router";
+import { memo, useEffect, useRef, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import type { LibraryItem } from "@/entities/food";
+import { useLibraryLookup } from "@/entities/food/ui";
+import { useAccountSession } from "@/shared/context";
+import { useFormatter } from "@/shared/i18n";
+import { EmptyState, FoodRow, IconButton, RowSeparator, space, type IconName } from "@/shared/ui";
+import { summarizeItem } from "../model/itemSummary";
+import { openItemEditor } from "../model/openItemEditor";
+import { useItemMenu } from "../model/useItemMenu";
+import { useItemPages } from "../model/useItemPages";
+
+const TYPE_ICONS: Record<LibraryItem["type"], IconName> = {
+  product: "nutrition-outline",
+  recipe: "book-outline",
+  template: "albums-outline",
+};
+
+interface ItemListProps {
+  type: LibraryItem["type"];
+  query: string;
+}
+
+export const ItemList = memo(function ItemList({ type, query }: ItemListProps): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { createId } = useAccountSession();
+  const lookup = useLibraryLookup();
+  const openItemMenu = useItemMenu();
+  const isFocused = useIsFocused();
+  const { items, isLibraryEmpty, loadNextPage } = useItemPages(type, query);
+  const listRef = useRef<FlashListRef<LibraryItem>>(null);
+  const emptyContent = isLibraryEmpty
+    ? { icon: TYPE_ICONS[type], title: t(`library.${type}.emptyTitle`), message: t(`library.${type}.emptyMessage`) }
+    : { icon: "search" as const, title: t("food.noResultsTitle"), message: t("library.noMatchesMessage") };
+  const createItem = (): void => openItemEditor(type, { id: createId(), name: query });
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  function renderRow({ item }: { item: LibraryItem }): ReactElement {
+    const { id, name } = item.record;
+    return (
+      <FoodRow
+        name={name}
+        detail={summarizeItem(item, lookup, formatter)}
+        onPress={() => openItemEditor(type, { id })}
+        action={
+          <IconButton
+            icon="ellipsis-horizontal"
+            variant="muted"
+            label={t("library.itemActions", { name })}
+            onPress={() => openItemMenu(item)}
+          />
+        }
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      keyExtractor={item => item.record.id}
+      renderItem={renderRow}
+      ItemSeparatorComponent={RowSeparator}
+      ListEmptyComponent={
+        <View style={styles.emptyState}>
+          <EmptyState
+            {...emptyContent}
+            action={{ label: t(`library.${type}.emptyAction`), icon: "add", onPress: createItem }}
+          />
+        </View>
+      }
+      // A hidden list can measure its rows as empty, and would then request every page.
+      onEndReached={isFocused ? loadNextPage : undefined}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  emptyState: { paddingTop: space.xxl },
+});
