@@ -9,7 +9,7 @@ export const browserFileDialog: FileDialog = {
       input.click();
     });
     const file = input.files?.[0];
-    return file && { name: file.name, sizeBytes: file.size, readText: () => file.text() };
+    return file && { name: file.name, sizeBytes: file.size, readText: () => file.text(), deleteCopy: () => undefined };
   },
   async shareFile({ name, mimeType, text }) {
     const href = URL.createObjectURL(new Blob([text], { type: mimeType }));

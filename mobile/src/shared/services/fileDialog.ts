@@ -2,6 +2,8 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readText(): Promise<string>;
+  /** Deletes the app's temporary copy, never the user's file. The caller must call it, even without reading. */
+  deleteCopy(): void;
 }
 
 export interface TextFile {

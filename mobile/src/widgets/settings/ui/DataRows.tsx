@@ -9,6 +9,12 @@ export function DataRows(): ReactElement {
   return (
     <RowGroup>
       <SyncRow />
+      <MenuRow
+        icon="download"
+        label={t("dataTransfer.title")}
+        hasChevron
+        onPress={() => router.navigate("/data-transfer")}
+      />
       <MenuRow icon="lock-closed" label={t("privacy.title")} hasChevron onPress={() => router.navigate("/privacy")} />
     </RowGroup>
   );

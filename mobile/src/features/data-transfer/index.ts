@@ -1,0 +1,1 @@
+export { DataTransferScreen } from "./ui/DataTransferScreen";
