@@ -11,6 +11,7 @@ import type { TableFood } from "./tableFood";
 /** `label`, `label=measure` or `label=quantity measure`. docs/food-data.md describes the columns. */
 const PORTION_RULE_PATTERN = /^([^=]+)(?:=(?:([\d.]+) )?(.+))?$/;
 
+/** A food that is cooked without added fat is found by any such method. */
 const PLAIN_COOKING_PATTERN = /, (cooked|roasted|grilled|baked|boiled)$/;
 const PLAIN_COOKING_KEYWORDS = "cooked roast roasted grilled baked boiled steamed poached";
 
@@ -51,9 +52,11 @@ function extendPortions(rules: readonly string[], source: SourceFood): Portion[]
     : removeDuplicatePortions([...rules.map(rule => resolvePortionRule(rule, source)), ...otherPortions]);
 }
 
-/** Finds a food cooked without fat by any such method, and "Banana" by the "raw" that its short name leaves out. */
-function getKeywords(name: string, { description }: SourceFood): string | undefined {
-  return PLAIN_COOKING_PATTERN.test(name) ? PLAIN_COOKING_KEYWORDS : /\b(raw|cooked)\b/.exec(description)?.[0];
+/** Returns the words that a short name leaves out: USDA's two leading clauses, and how the food is prepared. */
+function getKeywords(name: string, { description }: SourceFood): string {
+  const leadingClauses = description.replace(/\b(with|without|NFS|NS)\b.*/, "").split(",", 2);
+  const state = PLAIN_COOKING_PATTERN.test(name) ? PLAIN_COOKING_KEYWORDS : /\b(raw|cooked)\b/.exec(description)?.[0];
+  return [...leadingClauses, state].join(" ");
 }
 
 /** Applies the names, aliases, ranks and portions of `commonFoods.csv` to the `sourceFoods` that it lists. */

@@ -8,13 +8,16 @@ import { scoreMatch } from "./scoreMatch";
 
 /** The table lists common foods first, so later matches of a short query are not scored unless the user logs them. */
 const MAX_SCORED_ROW_COUNT = 250;
-/** Words that do not change a food's values. They are ignored if no food has them. */
+/** Words that barely change a food's values, so foods without them match too. */
 const OPTIONAL_TERMS = new Set(
   getSearchTerms(
-    "organic homemade fresh frozen plain regular natural ripe leftover overnight cold hot warm small medium large big mini " +
-      "sliced chopped diced grated shredded toasted slice piece cup glass fillet free range my some the",
+    "organic homemade fresh frozen plain regular natural pure ripe leftover overnight cold hot warm spicy smoked " +
+      "crispy pan mini small medium large big double thin thick sliced chopped diced grated shredded " +
+      "crushed flaked melted toasted slice piece chunk stalk stick wedge floret leaf fillet cup glass my some the",
   ),
 );
+/** Exceeds the difference between two common foods' ranks, so "hot chocolate" lists the drink before the bar. */
+const OPTIONAL_TERM_PENALTY = 60;
 
 interface SearchOptions {
   /** The user's products, recipes and templates. Derived data is cached until the array's identity changes. */
@@ -63,16 +66,23 @@ function scoreReferenceFoods(terms: readonly string[], { useCountsById, limit }:
     });
 }
 
+function scoreItems(terms: readonly string[], options: SearchOptions): ScoredItem[] {
+  return [...scoreOwnItems(terms, options), ...scoreReferenceFoods(terms, options)];
+}
+
 function searchTerms(terms: readonly string[], options: SearchOptions): LibraryItem[] {
-  return [...scoreOwnItems(terms, options), ...scoreReferenceFoods(terms, options)]
-    .sort((left, right) => right.score - left.score)
-    .slice(0, options.limit)
-    .map(({ item }) => item);
+  const requiredTerms = terms.filter(term => !OPTIONAL_TERMS.has(term));
+  const partialMatches = requiredTerms.length < terms.length ? scoreItems(requiredTerms, options) : [];
+  const rankedMatches = scoreItems(terms, options)
+    .concat(partialMatches.map(({ item, score }) => ({ item, score: score - OPTIONAL_TERM_PENALTY })))
+    .sort((left, right) => right.score - left.score);
+  const itemsById = new Map(rankedMatches.map(({ item }) => [item.record.id, item]));
+  return [...itemsById.values()].slice(0, options.limit);
 }
 
 /**
  * Returns the user's items and the reference foods that match `query`, best first. A query without results is tried
- * again with typos corrected and optional words removed. The first non-blank query loads the reference table.
+ * again with typos corrected. The first non-blank query loads the reference table.
  */
 export function searchFoods(query: string, options: SearchOptions): LibraryItem[] {
   const terms = parseQuery(query);
@@ -83,9 +93,9 @@ export function searchFoods(query: string, options: SearchOptions): LibraryItem[
   if (items.length > 0) {
     return items;
   }
-  const relaxedTerms = correctTypos(
-    terms.filter(term => !OPTIONAL_TERMS.has(term)),
-    [getLibrarySearchTexts(options.ownItems), getReferenceColumns(loadReferenceRows()).searchTexts],
-  );
-  return relaxedTerms.join() === terms.join() ? [] : searchTerms(relaxedTerms, options);
+  const correctedTerms = correctTypos(terms, [
+    getLibrarySearchTexts(options.ownItems),
+    getReferenceColumns(loadReferenceRows()).searchTexts,
+  ]);
+  return correctedTerms.join() === terms.join() ? [] : searchTerms(correctedTerms, options);
 }

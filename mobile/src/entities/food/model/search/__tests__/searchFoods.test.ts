@@ -38,6 +38,10 @@ test.each([
   ["steamed broccoli", "Broccoli, cooked"],
   ["organic bananas", "Banana"],
   ["mozzarella sticks", "Mozzarella sticks, fried"],
+  ["ripe plantain", "Plantain, cooked"],
+  ["hot chocolate", "Hot chocolate"],
+  ["frozen yogurt", "Frozen yogurt"],
+  ["orange marmalade", "Marmalade"],
   ["miso", "Miso"],
 ])("%j lists %s first", (query, expected) => {
   expect(searchNames(query)[0]).toBe(expected);
