@@ -1,23 +1,16 @@
-import { getSearchTerms } from "@/shared/lib/searchText";
 import type { LibraryItem } from "../libraryItem";
 import { convertRowToProduct, getReferenceId, loadReferenceRows, type ReferenceRow } from "../reference/referenceTable";
 import { getLibrarySearchTexts } from "./librarySearchTexts";
 import { correctTypos, findMatchingIndexes, parseQuery } from "./matchTerms";
 import { memoizeByIdentity } from "./memoize";
+import { getCompleteVariants, getPartialVariants, type QueryVariant } from "./queryVariants";
 import { scoreMatch } from "./scoreMatch";
 
 /** The table lists common foods first, so later matches of a short query are not scored unless the user logs them. */
 const MAX_SCORED_ROW_COUNT = 250;
-/** Words that barely change a food's values, so foods without them match too. */
-const OPTIONAL_TERMS = new Set(
-  getSearchTerms(
-    "organic homemade fresh frozen plain regular natural pure ripe leftover overnight cold hot warm spicy smoked " +
-      "crispy pan mini small medium large big double thin thick sliced chopped diced grated shredded " +
-      "crushed flaked melted toasted slice piece chunk stalk stick wedge floret leaf fillet cup glass my some the",
-  ),
-);
-/** Exceeds the difference between two common foods' ranks, so "hot chocolate" lists the drink before the bar. */
-const OPTIONAL_TERM_PENALTY = 60;
+
+/** `isPartialMatch` marks a similar food that lacks a word of the query. It is listed only if nothing else matches. */
+export type SearchResult = LibraryItem & { isPartialMatch?: boolean };
 
 interface SearchOptions {
   /** The user's products, recipes and templates. Derived data is cached until the array's identity changes. */
@@ -66,15 +59,14 @@ function scoreReferenceFoods(terms: readonly string[], { useCountsById, limit }:
     });
 }
 
-function scoreItems(terms: readonly string[], options: SearchOptions): ScoredItem[] {
-  return [...scoreOwnItems(terms, options), ...scoreReferenceFoods(terms, options)];
-}
-
-function searchTerms(terms: readonly string[], options: SearchOptions): LibraryItem[] {
-  const requiredTerms = terms.filter(term => !OPTIONAL_TERMS.has(term));
-  const partialMatches = requiredTerms.length < terms.length ? scoreItems(requiredTerms, options) : [];
-  const rankedMatches = scoreItems(terms, options)
-    .concat(partialMatches.map(({ item, score }) => ({ item, score: score - OPTIONAL_TERM_PENALTY })))
+function searchVariants(variants: readonly QueryVariant[], options: SearchOptions): LibraryItem[] {
+  const rankedMatches = variants
+    .flatMap(({ terms, penalty }) =>
+      [...scoreOwnItems(terms, options), ...scoreReferenceFoods(terms, options)].map(({ item, score }) => ({
+        item,
+        score: score - penalty,
+      })),
+    )
     .sort((left, right) => right.score - left.score);
   const itemsById = new Map(rankedMatches.map(({ item }) => [item.record.id, item]));
   return [...itemsById.values()].slice(0, options.limit);
@@ -82,20 +74,23 @@ function searchTerms(terms: readonly string[], options: SearchOptions): LibraryI
 
 /**
  * Returns the user's items and the reference foods that match `query`, best first. A query without results is tried
- * again with typos corrected. The first non-blank query loads the reference table.
+ * again with typos corrected, and then with a word omitted. The first non-blank query loads the reference table.
  */
-export function searchFoods(query: string, options: SearchOptions): LibraryItem[] {
+export function searchFoods(query: string, options: SearchOptions): SearchResult[] {
   const terms = parseQuery(query);
   if (terms.length === 0) {
     return [];
   }
-  const items = searchTerms(terms, options);
-  if (items.length > 0) {
-    return items;
+  const exactMatches = searchVariants(getCompleteVariants(terms), options);
+  if (exactMatches.length > 0) {
+    return exactMatches;
   }
   const correctedTerms = correctTypos(terms, [
     getLibrarySearchTexts(options.ownItems),
     getReferenceColumns(loadReferenceRows()).searchTexts,
   ]);
-  return correctedTerms.join() === terms.join() ? [] : searchTerms(correctedTerms, options);
+  const correctedMatches = searchVariants(getCompleteVariants(correctedTerms), options);
+  return correctedMatches.length > 0
+    ? correctedMatches
+    : searchVariants(getPartialVariants(correctedTerms), options).map(item => ({ ...item, isPartialMatch: true }));
 }

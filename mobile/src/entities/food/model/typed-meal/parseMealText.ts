@@ -5,9 +5,10 @@ import { parseNumber, type DecimalSeparator } from "@/shared/lib/parseNumber";
 import { convertProductToFood, convertRecipeToFood, getDefaultAmount, type LibraryLookup } from "../food";
 import type { LibraryItem } from "../libraryItem";
 import { memoize } from "../search/memoize";
+import type { SearchResult } from "../search/searchFoods";
 import { convertTypedAmount, multiplyPortion } from "./convertTypedAmount";
 import type { MealLine, ParsedMealText } from "./mealLine";
-import { findNamedItem, type FindItems } from "./nameMatching";
+import { findNamedItem } from "./nameMatching";
 import type { TypedAmount } from "./parseFoodText";
 import { splitMealText, type MealPart } from "./splitMealText";
 
@@ -17,10 +18,10 @@ const SERVING_LABEL_PATTERN = /\b(serving|bowl)\b/;
 /** Excludes fractions, which start an amount such as `1/2 avocado`. */
 const CALORIES_PATTERN = /^([\d.,'’\s]+)(?:k?cals?|calories?)?$/i;
 
-export interface MealTextOptions {
+interface MealTextOptions {
   decimalSeparator: DecimalSeparator;
   /** Should return ten or more matches, since a line's food is not always the first. */
-  findItems: FindItems;
+  findItems(query: string): readonly SearchResult[];
   lookup: LibraryLookup;
   getLastAmount(itemId: string): Amount | undefined;
 }
@@ -83,7 +84,12 @@ export function parseMealText(text: string, options: MealTextOptions): ParsedMea
   if (kcal !== undefined) {
     return { kind: "calories", kcal };
   }
-  const cachedOptions = { ...options, findItems: memoize(options.findItems, new Map()) };
+  // A partial match would be a silent guess: "almond flour" is neither almonds nor flour.
+  const findItems = memoize(
+    (query: string) => options.findItems(query).filter(item => !item.isPartialMatch),
+    new Map(),
+  );
+  const cachedOptions = { ...options, findItems };
   const parts = splitMealText(text, cachedOptions);
   const hasAmount = parts.some(part => part.amount);
   if (!hasAmount && parts.length < 2) {

@@ -63,6 +63,14 @@ test.each(["", "  ", "?!", "qzxqzx"])("%j has no results", query => {
   expect(search(query)).toEqual([]);
 });
 
+test.each([
+  ["qzxqzx greek yogurt", "Greek yogurt, plain, low-fat"],
+  ["honey qzxqzx", "Honey"],
+  ["mango sorbet", "Sorbet"],
+])("%j, which no food matches, lists %s as a partial match", (query, name) => {
+  expect(search(query)[0]).toMatchObject({ record: { name }, isPartialMatch: true });
+});
+
 test("baby food follows every plain food", () => {
   const names = searchNames("pear", { limit: 500 });
   const lastPlainIndex = names.findLastIndex(name => name.startsWith("Pears, raw"));

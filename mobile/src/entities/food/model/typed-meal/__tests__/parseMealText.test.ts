@@ -118,6 +118,7 @@ test.each([
 
 test.each([
   ["2 qzxqzx", "qzxqzx", "unknownFood"],
+  ["100 g almond flour", "almond flour", "unknownFood"],
   ["150g", "", "missingFood"],
   ["1/", "", "missingFood"],
   ["1 cup protein ball", "Protein ball", "inconvertibleUnit"],
