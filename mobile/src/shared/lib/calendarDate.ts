@@ -1,31 +1,36 @@
-import { UTCDateMini } from "@date-fns/utc";
-import { addDays } from "date-fns/addDays";
-import { addMonths } from "date-fns/addMonths";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { millisecondsInDay } from "date-fns/constants";
 
-/** A day of the user's calendar as `yyyy-mm-dd`. It has no time zone, and string order is chronological order. */
+/**
+ * A day of the user's calendar as `yyyy-mm-dd`. String order is chronological order. It has no time zone: `Date` parses
+ * it as midnight UTC, where every day has the same length.
+ */
 export type CalendarDate = string;
 
 export const DAYS_PER_WEEK = 7;
 
-/** Returns the date `dayCount` days after `date`. `dayCount` may be negative. */
-export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {
-  return addDays(new UTCDateMini(date), dayCount).toISOString().slice(0, 10);
+function formatCalendarDate(timestampMs: number): CalendarDate {
+  return new Date(timestampMs).toISOString().slice(0, 10);
 }
 
-/** Returns the same day `monthCount` months after `date`, or the last day of a shorter month. */
+/** Returns the date `dayCount` days after `date`. `dayCount` may be negative. */
+export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {
+  return formatCalendarDate(Date.parse(date) + dayCount * millisecondsInDay);
+}
+
+/** Returns the first day of the month that is `monthCount` months after the month of `date`. */
 export function shiftMonth(date: CalendarDate, monthCount: number): CalendarDate {
-  return addMonths(new UTCDateMini(date), monthCount).toISOString().slice(0, 10);
+  const midnight = new Date(date);
+  return formatCalendarDate(midnight.setUTCMonth(midnight.getUTCMonth() + monthCount, 1));
 }
 
 /** Returns the number of days from `startDate` to `endDate`, negative if `endDate` is earlier. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(new UTCDateMini(endDate), new UTCDateMini(startDate));
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Returns the weekday of `date`, where 0 is Sunday. */
 export function getWeekday(date: CalendarDate): number {
-  return new UTCDateMini(date).getDay();
+  return new Date(date).getUTCDay();
 }
 
 /** Returns the first date of the week that contains `date`. `firstWeekday` 0 is Sunday. */

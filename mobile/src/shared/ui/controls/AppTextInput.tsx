@@ -25,5 +25,5 @@ export function AppTextInput({ variant = "body", style, ...inputProps }: AppText
 }
 
 const styles = StyleSheet.create({
-  input: { minWidth: 0, padding: 0, fontVariant: ["tabular-nums"], outlineStyle: "solid", outlineWidth: 0 },
+  input: { minWidth: 0, padding: 0, outlineStyle: "solid", outlineWidth: 0 },
 });

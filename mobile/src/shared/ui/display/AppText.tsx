@@ -23,11 +23,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const colors = useColors();
+  // Inter's tabular numerals come with a hyphen as wide as a digit, which would pull words apart.
+  const hasHyphen = typeof textProps.children === "string" && textProps.children.includes("-");
   return (
     <Text
       maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE_LIMIT : undefined}
       style={[
-        styles.base,
+        !hasHyphen && styles.tabular,
         variantStyles[variant],
         { color: colors[color] },
         weight && { fontFamily: fontFamilies[weight] },
@@ -42,6 +44,6 @@ export function AppText({
 const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
-  base: { fontVariant: ["tabular-nums"] },
+  tabular: { fontVariant: ["tabular-nums"] },
   centered: { textAlign: "center" },
 });

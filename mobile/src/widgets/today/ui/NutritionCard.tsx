@@ -22,7 +22,7 @@ export function NutritionCard({ date, totals }: { date: CalendarDate; totals: Nu
   const hasSmallRing = isNarrowLayout && fontScale <= 1;
 
   return (
-    <Panel style={styles.card}>
+    <Panel style={[styles.card, hasSmallRing && styles.narrowCard]}>
       <ProgressRing
         label={t("today.kcalSummary", { eaten: formatter.formatKcal(totals.kcal), goal })}
         progress={totals.kcal / goals.kcal}
@@ -78,7 +78,8 @@ function MacroBar({ macro, grams, goalGrams }: { macro: Macro; grams: number; go
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center", gap: space.gutter },
+  narrowCard: { gap: space.md, padding: space.md },
   macros: { flexGrow: 1, gap: space.sm },
   macro: { gap: space.xs },
-  macroLine: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  macroLine: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: space.xs },
 });
