@@ -2,6 +2,7 @@ import { getAdapter } from "axios";
 import { appStateMonitor } from "@/app/adapters/appStateMonitor";
 import { createDeviceClock } from "@/app/adapters/deviceClock";
 import type { NetworkMonitor, Services, SessionTokenStorage } from "@/shared/services";
+import { createFakeHealthSink, type FakeHealthSink } from "../fakes/fakeHealthSink";
 import { createFakeReminderScheduler, type FakeReminderScheduler } from "../fakes/fakeReminderScheduler";
 import { browserFileDialog } from "./browserFileDialog";
 import { BrowserTimePicker } from "./BrowserTimePicker";
@@ -10,8 +11,9 @@ import { loadIndexedDbStorage } from "./indexedDbStorage";
 declare global {
   /** Set by the end-to-end tests, whose build has no server address. */
   var dayplateApiUrl: string | undefined;
-  /** Lets the end-to-end tests and the browser console play the part of the phone. */
+  /** These let the end-to-end tests and the browser console play the part of the phone. */
   var dayplateReminders: FakeReminderScheduler;
+  var dayplateHealth: FakeHealthSink;
 }
 
 const TOKEN_KEY = "sessionToken";
@@ -38,6 +40,7 @@ const networkMonitor: NetworkMonitor = {
 export async function createBrowserServices(): Promise<Services> {
   const clock = createDeviceClock();
   globalThis.dayplateReminders = createFakeReminderScheduler(clock);
+  globalThis.dayplateHealth = createFakeHealthSink();
   return {
     apiBaseUrl: globalThis.dayplateApiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? "",
     httpAdapter: getAdapter("xhr"),
@@ -50,6 +53,7 @@ export async function createBrowserServices(): Promise<Services> {
     foregroundMonitor: appStateMonitor,
     shareDialog: { shareMessage: async message => void window.prompt("Copy this message to share it", message) },
     fileDialog: browserFileDialog,
+    healthSink: globalThis.dayplateHealth,
     reminderScheduler: globalThis.dayplateReminders,
     timePicker: BrowserTimePicker,
   };

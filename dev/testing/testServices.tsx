@@ -1,5 +1,6 @@
 import { TextInput } from "react-native";
 import { createFakeFileDialog } from "../fakes/fakeFileDialog";
+import { createFakeHealthSink } from "../fakes/fakeHealthSink";
 import { createFakeReminderScheduler } from "../fakes/fakeReminderScheduler";
 import { createSyncServices } from "../fakes/syncServices";
 
@@ -16,6 +17,7 @@ export function createTestServices(server?) {
     sharedMessages,
     shareDialog: { shareMessage: async message => void sharedMessages.push(message) },
     fileDialog: createFakeFileDialog(),
+    healthSink: createFakeHealthSink(),
     reminderScheduler: createFakeReminderScheduler(syncServices.clock),
     timePicker: TextTimePicker,
   };

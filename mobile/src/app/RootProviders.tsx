@@ -9,6 +9,7 @@ import { useEffect, type ReactElement, type ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { AppearanceProvider } from "@/entities/account/ui";
+import { HealthSyncContext } from "@/features/health-sync";
 import { ClockProvider, ServicesContext, SessionManagerContext } from "@/shared/context";
 import type { Runtime } from "./runtime";
 
@@ -38,9 +39,11 @@ export function RootProviders({ runtime, children }: RootProvidersProps): ReactE
       <KeyboardProvider>
         <ServicesContext value={runtime.services}>
           <SessionManagerContext value={runtime.sessionManager}>
-            <ClockProvider>
-              <AppearanceProvider>{children}</AppearanceProvider>
-            </ClockProvider>
+            <HealthSyncContext value={runtime.healthSync}>
+              <ClockProvider>
+                <AppearanceProvider>{children}</AppearanceProvider>
+              </ClockProvider>
+            </HealthSyncContext>
           </SessionManagerContext>
         </ServicesContext>
       </KeyboardProvider>

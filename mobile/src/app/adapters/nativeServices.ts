@@ -1,10 +1,12 @@
 import { getAdapter } from "axios";
 import { randomUUID } from "expo-crypto";
-import { Share } from "react-native";
+import { Platform, Share } from "react-native";
 import { DEVICE_STORAGE_ID, type Services } from "@/shared/services";
 import { parseApiBaseUrl } from "./apiBaseUrl";
 import { appStateMonitor } from "./appStateMonitor";
 import { createDeviceClock } from "./deviceClock";
+import { healthConnectSink } from "./healthConnectSink";
+import { healthKitSink } from "./healthKitSink";
 import { createMmkvStorage } from "./mmkvStorage";
 import { nativeFileDialog } from "./nativeFileDialog";
 import { NativeTimePicker } from "./NativeTimePicker";
@@ -30,6 +32,7 @@ export function createNativeServices(): Services {
       },
     },
     fileDialog: nativeFileDialog,
+    healthSink: Platform.OS === "ios" ? healthKitSink : healthConnectSink,
     reminderScheduler: createNotifeeReminderScheduler(storage.openInstance(DEVICE_STORAGE_ID)),
     timePicker: NativeTimePicker,
   };

@@ -2,6 +2,7 @@ import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 import type { Clock, TimeOfDay } from "@/shared/lib/localTime";
 import type { FileDialog } from "./fileDialog";
+import type { HealthSink } from "./healthSink";
 import type { ReminderScheduler } from "./reminderScheduler";
 
 /** One synchronous key-value instance. It has no transactions, and `set` can throw. */
@@ -65,6 +66,7 @@ export interface Services {
   foregroundMonitor: ForegroundMonitor;
   shareDialog: ShareDialog;
   fileDialog: FileDialog;
+  healthSink: HealthSink;
   reminderScheduler: ReminderScheduler;
   /** A compact control that shows a time of day and opens the platform's picker. */
   timePicker: ComponentType<TimePickerProps>;

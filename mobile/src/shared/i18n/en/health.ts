@@ -1,1 +1,29 @@
-export const health = {} as const;
+export const health = {
+  section: "Health",
+  apps: { appleHealth: "Apple Health", healthConnect: "Health Connect" },
+  toggle: "Send to {{app}}",
+  trendsNote: "Detailed trends live in your phone’s health app.",
+  checking: "Checking…",
+  off: "Off",
+  allowed: "Allowed",
+  partlyAllowed: "Partly allowed",
+  notAllowed: "Not allowed on this phone",
+  upToDate: "up to date",
+  turnedOff: "turned off",
+  unavailable: "Not available",
+  updateRequired: "Needs an update",
+  metrics: { kcal: "calories", protein: "protein", fat: "fat", carbs: "carbs", ml: "water" },
+  deniedNotices: {
+    appleHealth:
+      "Dayplate isn’t allowed to write to Apple Health. In Health, tap your picture, then Apps, then Dayplate.",
+    healthConnect: "Dayplate isn’t allowed to write to Health Connect. Allow it there, under App permissions.",
+  },
+  partialNotice: "{{app}} doesn’t allow Dayplate to write these: {{metrics}}.",
+  failedNotice_one: "{{count}} entry couldn’t be sent to {{app}}. Dayplate tries again each time you open it.",
+  failedNotice_other: "{{count}} entries couldn’t be sent to {{app}}. Dayplate tries again each time you open it.",
+  unavailableNotice: "{{app}} isn’t on this device.",
+  updateRequiredNotice: "{{app}} needs to be installed or updated first.",
+  openSettings: "Open settings",
+  openStore: "Get Health Connect",
+  retry: "Try again",
+} as const;

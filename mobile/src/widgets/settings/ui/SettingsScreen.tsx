@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DeleteAccountRow } from "@/features/delete-account";
 import { GoalRows } from "@/features/goal-editor";
+import { HealthSettings } from "@/features/health-sync";
 import { SignOutRow } from "@/features/sign-out";
 import { useAccountSession, useSyncStatus } from "@/shared/context";
 import { MenuRow, Notice, RowGroup, ScrollScreen, TabHeader } from "@/shared/ui";
@@ -18,6 +19,9 @@ export function SettingsScreen(): ReactElement {
       {!hasCompletedFirstPull && <Notice tone="neutral" message={t("syncStatus.firstPullRequired")} />}
       <SettingsSection title={t("settings.dailyGoals")}>
         <GoalRows />
+      </SettingsSection>
+      <SettingsSection title={t("health.section")}>
+        <HealthSettings />
       </SettingsSection>
       <SettingsSection title={t("settings.preferences")}>
         <PreferenceRows />
