@@ -27,6 +27,10 @@ function spawnCommand({ executable, args, variables, logPath }: Command): ChildP
   if (output !== "inherit") {
     closeSync(output);
   }
+  // A crash of this process skips `stopAll`, and must not leave the child running.
+  const killChild = (): boolean => child.kill();
+  process.once("exit", killChild);
+  child.once("exit", () => process.off("exit", killChild));
   return child;
 }
 
