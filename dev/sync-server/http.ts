@@ -21,8 +21,11 @@ export class ProblemError extends Error {
   }
 }
 
-/** Returns `reply` as an axios adapter does: with its body as JSON text, and by throwing for an error status. */
-export function settleReply(config: InternalAxiosRequestConfig, { status, body, headers = {} }: Reply): AxiosResponse {
+/** Settles as an axios adapter does: with the body of `reply` as JSON text, and by rejecting for an error status. */
+export async function settleReply(
+  config: InternalAxiosRequestConfig,
+  { status, body, headers = {} }: Reply,
+): Promise<AxiosResponse> {
   const response = { status, statusText: "", headers, config, data: JSON.stringify(body) ?? "" };
   if (config.validateStatus?.(status) === false) {
     throw new AxiosError(`Request failed with status code ${status}`, undefined, config, undefined, response);

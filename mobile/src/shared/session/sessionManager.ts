@@ -65,7 +65,7 @@ export function createSessionManager(services: SessionServices): SessionManager 
   }
 
   /** Only an expired session keeps its store. Without a `reason`, the user signed out. */
-  function endSession(user: User, reason?: SessionEndReason): Promise<void> {
+  async function endSession(user: User, reason?: SessionEndReason): Promise<void> {
     closeAccount();
     try {
       // The store goes first: a kill in between then leaves a session that pulls again, not a diary without an owner.
@@ -73,10 +73,12 @@ export function createSessionManager(services: SessionServices): SessionManager 
         openAccountInstance(user).clearAll();
       }
       deviceStorage.remove(SESSION_USER_KEY);
-    } finally {
-      state.setState({ session: undefined, endedSession: reason && { reason, email: user.email } });
+    } catch (error) {
+      // Deleting the token still keeps the next launch from resuming the session.
+      console.error("The device refused to remove the stored session.", error);
     }
-    return credentialStore.deleteCredential();
+    state.setState({ session: undefined, endedSession: reason && { reason, email: user.email } });
+    await credentialStore.deleteCredential();
   }
 
   function restoreSession(): void {

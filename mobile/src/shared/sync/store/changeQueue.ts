@@ -6,7 +6,7 @@ import { isChange } from "./recordLayouts";
 const BOUNDS_KEY = "queueBounds";
 const ITEM_KEY_PREFIX = "queue/";
 
-/** A batch ends once its JSON passes this length, which keeps a push under the server's 2 MiB at 3 bytes a character. */
+/** A batch ends once its JSON passes this length, so a push stays under the server's 2 MiB at 3 bytes a character. */
 const MAX_BATCH_TEXT_LENGTH = 500_000;
 
 /** The oldest queued changes. `endIndex` is the queue index that follows the last of them. */
@@ -41,7 +41,7 @@ function isBounds(value: unknown): value is Bounds {
 
 function parseBounds(text: string): Bounds | undefined {
   const value = parseJson(text);
-  return isBounds(value) ? value : undefined;
+  return isBounds(value) && value.start <= value.storedEnd && value.storedEnd <= value.end ? value : undefined;
 }
 
 function parseChange(text: string): Change | undefined {

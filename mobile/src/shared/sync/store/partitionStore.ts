@@ -14,23 +14,22 @@ export interface PartitionStore<SyncRecord> {
   /** Returns the records that are not deleted, as the same array until the partition changes. */
   listLiveRecords(partitionKey: string): readonly SyncRecord[];
   getRecord(partitionKey: string, id: string): SyncRecord | undefined;
-  /** Sets a record in memory, or removes it when `record` is undefined. `writeStagedRecords` stores the result. */
-  stageRecord(partitionKey: string, id: string, record: SyncRecord | undefined): void;
+  /** Adds a record whose id the partition does not hold yet. */
+  stageAddition(partitionKey: string, record: SyncRecord): void;
+  /** Sets the record with `id`, or removes it when `record` is undefined. */
+  stageReplacement(partitionKey: string, id: string, record: SyncRecord | undefined): void;
+  /** Stores what was staged, with one write for each partition. */
   writeStagedRecords(): void;
 }
 
 interface Partition<SyncRecord> {
   recordsById: Map<string, SyncRecord>;
-  /** Kept so that a write encodes only the records that changed. */
-  rowsById: Map<string, unknown>;
-  liveRecords: readonly SyncRecord[] | undefined;
+  liveRecords?: readonly SyncRecord[];
+  /** Set while the only staged changes are additions to a partition that already has stored rows. */
+  addedRecords?: SyncRecord[];
 }
 
 const NO_RECORDS: readonly never[] = [];
-
-function createPartition<SyncRecord>(): Partition<SyncRecord> {
-  return { recordsById: new Map(), rowsById: new Map(), liveRecords: undefined };
-}
 
 export function createPartitionStore<SyncRecord extends AnyRecord>(
   storage: AccountStorage,
@@ -49,16 +48,15 @@ export function createPartitionStore<SyncRecord extends AnyRecord>(
     if (!Array.isArray(rows)) {
       return undefined;
     }
-    const partition = createPartition<SyncRecord>();
+    const recordsById = new Map<string, SyncRecord>();
     for (const row of rows) {
       const record = decodeRow(layout, partitionKey, row);
       if (!record) {
         return undefined;
       }
-      partition.recordsById.set(record.id, record);
-      partition.rowsById.set(record.id, row);
+      recordsById.set(record.id, record);
     }
-    return partition;
+    return { recordsById };
   }
 
   function readPartition(partitionKey: string): Partition<SyncRecord> | undefined {
@@ -68,35 +66,46 @@ export function createPartitionStore<SyncRecord extends AnyRecord>(
     );
   }
 
-  function cachePartition(partitionKey: string, partition: Partition<SyncRecord>): void {
-    cachedPartitions.delete(partitionKey);
-    cachedPartitions.set(partitionKey, partition);
-    if (cachedPartitions.size > layout.maxCachedPartitionCount) {
-      cachedPartitions.delete(cachedPartitions.keys().next().value as string);
-    }
-  }
-
   function loadPartition(partitionKey: string): Partition<SyncRecord> | undefined {
     const partition = readPartition(partitionKey);
     if (partition) {
-      cachePartition(partitionKey, partition);
+      cachedPartitions.delete(partitionKey);
+      cachedPartitions.set(partitionKey, partition);
+    }
+    if (cachedPartitions.size > layout.maxCachedPartitionCount) {
+      cachedPartitions.delete(cachedPartitions.keys().next().value as string);
     }
     return partition;
   }
 
   function stagePartition(partitionKey: string): Partition<SyncRecord> {
-    let partition = readPartition(partitionKey);
+    let partition = stagedPartitions.get(partitionKey);
     if (!partition) {
-      partition = createPartition();
-      unlistedKeys.push(partitionKey);
+      const storedPartition = readPartition(partitionKey);
+      if (!storedPartition) {
+        unlistedKeys.push(partitionKey);
+      }
+      const recordsById = storedPartition?.recordsById ?? new Map<string, SyncRecord>();
+      partition = { recordsById, addedRecords: recordsById.size > 0 ? [] : undefined };
+      stagedPartitions.set(partitionKey, partition);
     }
-    stagedPartitions.set(partitionKey, partition);
     return partition;
+  }
+
+  function readText(partitionKey: string): string {
+    return storage.getString(keyPrefix + partitionKey) ?? "";
+  }
+
+  function formatPartition(partitionKey: string, { recordsById, addedRecords }: Partition<SyncRecord>): string {
+    const records = addedRecords ?? Array.from(recordsById.values());
+    const rowsText = JSON.stringify(records.map(record => encodeRow(layout, record)));
+    // Joining the two JSON arrays as text avoids encoding a year of checks again for each new one.
+    return addedRecords ? `${readText(partitionKey).slice(0, -1)},${rowsText.slice(1)}` : rowsText;
   }
 
   return {
     listKeys: partitionList.listKeys,
-    readText: partitionKey => storage.getString(keyPrefix + partitionKey) ?? "",
+    readText,
     scanRecords: partitionKey => Array.from(readPartition(partitionKey)?.recordsById.values() ?? NO_RECORDS),
     getRecord: (partitionKey, id) =>
       (stagedPartitions.get(partitionKey) ?? loadPartition(partitionKey))?.recordsById.get(id),
@@ -108,15 +117,18 @@ export function createPartitionStore<SyncRecord extends AnyRecord>(
       partition.liveRecords ??= Array.from(partition.recordsById.values()).filter(record => !record.deleted);
       return partition.liveRecords;
     },
-    stageRecord(partitionKey, id, record) {
-      const partition = stagedPartitions.get(partitionKey) ?? stagePartition(partitionKey);
-      partition.liveRecords = undefined;
+    stageAddition(partitionKey, record) {
+      const partition = stagePartition(partitionKey);
+      partition.recordsById.set(record.id, record);
+      partition.addedRecords?.push(record);
+    },
+    stageReplacement(partitionKey, id, record) {
+      const partition = stagePartition(partitionKey);
+      partition.addedRecords = undefined;
       if (record) {
         partition.recordsById.set(id, record);
-        partition.rowsById.set(id, encodeRow(layout, record));
       } else {
         partition.recordsById.delete(id);
-        partition.rowsById.delete(id);
       }
     },
     writeStagedRecords() {
@@ -125,8 +137,10 @@ export function createPartitionStore<SyncRecord extends AnyRecord>(
         unlistedKeys = [];
       }
       stagedPartitions.forEach((partition, partitionKey) => {
-        storage.write(keyPrefix + partitionKey, JSON.stringify(Array.from(partition.rowsById.values())));
-        cachePartition(partitionKey, partition);
+        storage.write(keyPrefix + partitionKey, formatPartition(partitionKey, partition));
+        if (cachedPartitions.has(partitionKey)) {
+          cachedPartitions.set(partitionKey, { recordsById: partition.recordsById });
+        }
       });
       stagedPartitions.clear();
     },

@@ -28,8 +28,9 @@ export function decodeRow<SyncRecord extends AnyRecord>(
   }
   const record = {} as SyncRecord;
   layout.columns.forEach((column, index) => {
-    if (row[index] !== null) {
-      record[column] = row[index];
+    const value = row[index];
+    if (value !== null) {
+      record[column] = value;
     }
   });
   layout.restoreDerivedFields(record, partitionKey);

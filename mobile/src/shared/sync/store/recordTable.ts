@@ -25,7 +25,8 @@ interface Move<SyncRecord> {
 }
 
 function parseDate(text: string): string | undefined {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) ? text : undefined;
+  const value = parseJson(text);
+  return typeof value === "string" ? value : undefined;
 }
 
 function parseMove<SyncRecord>(text: string): Move<SyncRecord> | undefined {
@@ -47,21 +48,26 @@ export function openRecordTable<SyncRecord extends AnyRecord>(
   let liveRecords: readonly SyncRecord[] | undefined;
 
   function readIndexedDate(id: string): string | undefined {
-    return storage.readValue(indexKeyPrefix + id, parseDate, scanForDate);
+    return storage.readValue(indexKeyPrefix + id, parseDate, rebuildIndexText);
   }
 
-  function scanForDate(indexKey: string): string | undefined {
+  function writeIndexedDate(id: string, date: string): void {
+    storage.write(indexKeyPrefix + id, JSON.stringify(date));
+  }
+
+  function rebuildIndexText(indexKey: string): string | undefined {
     const id = indexKey.slice(indexKeyPrefix.length);
-    return partitions.listKeys().find(date => partitions.scanRecords(date).some(record => record.id === id));
+    const date = partitions.listKeys().find(key => partitions.scanRecords(key).some(record => record.id === id));
+    return date === undefined ? undefined : JSON.stringify(date);
   }
 
-  /** Changes two partitions and the index. It can be repeated, so the next launch completes a move that a kill cut. */
+  /** Changes two partitions and the index. It is idempotent, so the next launch can complete an interrupted move. */
   function completeMove({ record, previousKey }: Move<SyncRecord>): void {
     const partitionKey = layout.getPartitionKey(record);
-    partitions.stageRecord(partitionKey, record.id, record);
-    partitions.stageRecord(previousKey, record.id, undefined);
+    partitions.stageReplacement(partitionKey, record.id, record);
+    partitions.stageReplacement(previousKey, record.id, undefined);
     partitions.writeStagedRecords();
-    storage.write(indexKeyPrefix + record.id, partitionKey);
+    writeIndexedDate(record.id, partitionKey);
     storage.write(moveKey, undefined);
   }
 
@@ -88,21 +94,23 @@ export function openRecordTable<SyncRecord extends AnyRecord>(
       }
       liveRecords = undefined;
       const partitionKey = layout.getPartitionKey(record);
-      if (partitionKey === previousKey) {
-        partitions.stageRecord(partitionKey, record.id, record);
-      } else if (storedRecord) {
+      if (!storedRecord) {
+        if (partitionKey !== previousKey) {
+          writeIndexedDate(record.id, partitionKey);
+        }
+        partitions.stageAddition(partitionKey, record);
+      } else if (partitionKey === previousKey) {
+        partitions.stageReplacement(partitionKey, record.id, record);
+      } else {
         const move = { record, previousKey: layout.getPartitionKey(storedRecord) };
         storage.write(moveKey, JSON.stringify(move));
         completeMove(move);
-      } else {
-        storage.write(indexKeyPrefix + record.id, partitionKey);
-        partitions.stageRecord(partitionKey, record.id, record);
       }
       return true;
     },
     removeRecord(record) {
       liveRecords = undefined;
-      partitions.stageRecord(layout.getPartitionKey(record), record.id, undefined);
+      partitions.stageReplacement(layout.getPartitionKey(record), record.id, undefined);
       partitions.writeStagedRecords();
     },
   };

@@ -87,8 +87,8 @@ export function openReplica(instance: KeyValueStorage, clock: Clock): Replica {
       }
     });
     const storedChanges = mergeServerChanges(serverChanges);
-    // A refused version that another one has replaced leaves nothing to retry or discard.
-    failureList.addFailures(failures.filter(failure => isStoredVersion(failure.change)));
+    // A refused version that another has replaced needs no decision. One that corruption removed awaits its replay.
+    failureList.addFailures(failures.filter(({ change }) => isStoredVersion(change) || recoveryTasks.has("replay")));
     queue.removeBatch(batch);
     publishChanges(storedChanges);
   }

@@ -4,8 +4,11 @@ import { createChange, getRecordKey, type AnyRecord, type Change, type DraftChan
 import type { RecordReader } from "./recordDatabase";
 import { RECORD_LAYOUTS } from "./recordLayouts";
 
-/** NUL and lone surrogates, which PostgreSQL cannot store. With the `u` flag, a surrogate pair does not match. */
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/gu;
+/**
+ * Matches NUL and lone surrogates, which PostgreSQL cannot store, and captures valid pairs. The `u` flag would be
+ * shorter, but Babel compiles it to a pattern that also consumes the character before a lone surrogate.
+ */
+const UNSTORABLE_CHARACTER_PATTERN = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 export function isLaterVersion(incoming: AnyRecord, stored: AnyRecord): boolean {
   return incoming.updatedAt > stored.updatedAt;
@@ -23,7 +26,9 @@ export function shouldAcceptServerVersion(incoming: AnyRecord, stored: AnyRecord
 export function normalizeChange(change: Change): Change {
   return JSON.parse(
     JSON.stringify(change, (_key, value: unknown) =>
-      typeof value === "string" ? value.replace(UNSTORABLE_CHARACTER_PATTERN, "\ufffd") : value,
+      typeof value === "string"
+        ? value.replace(UNSTORABLE_CHARACTER_PATTERN, (_match, pair?: string) => pair ?? "\ufffd")
+        : value,
     ),
   );
 }
