@@ -70,6 +70,13 @@ async function registerCategories(actionLabels: readonly string[]): Promise<void
 
 export function createNotifeeReminderScheduler(deviceStorage: KeyValueStorage): ReminderScheduler {
   const permission = createStore<NotificationPermission | undefined>(() => undefined);
+  const isDetermined = (): boolean => deviceStorage.getString(PERMISSION_DETERMINED_KEY) === "true";
+
+  function markDetermined(): void {
+    if (!isDetermined()) {
+      deviceStorage.set(PERMISSION_DETERMINED_KEY, "true");
+    }
+  }
 
   async function resolvePermission({ authorizationStatus }: NotificationSettings): Promise<NotificationPermission> {
     if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) {
@@ -77,10 +84,9 @@ export function createNotifeeReminderScheduler(deviceStorage: KeyValueStorage): 
     }
     if (authorizationStatus === AuthorizationStatus.DENIED) {
       // Android 13 and later also report DENIED before the first prompt.
-      const isDetermined = Platform.OS !== "android" || deviceStorage.getString(PERMISSION_DETERMINED_KEY) === "true";
-      return isDetermined ? "denied" : "undetermined";
+      return Platform.OS === "android" && !isDetermined() ? "undetermined" : "denied";
     }
-    deviceStorage.set(PERMISSION_DETERMINED_KEY, "true");
+    markDetermined();
     return (await notifee.isChannelBlocked(CHANNEL_ID)) ? "denied" : "granted";
   }
 
@@ -91,7 +97,7 @@ export function createNotifeeReminderScheduler(deviceStorage: KeyValueStorage): 
     },
     async requestPermission() {
       const settings = await notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false });
-      deviceStorage.set(PERMISSION_DETERMINED_KEY, "true");
+      markDetermined();
       permission.setState(await resolvePermission(settings));
     },
     openSystemSettings: () => (Platform.OS === "android" ? notifee.openNotificationSettings() : Linking.openSettings()),

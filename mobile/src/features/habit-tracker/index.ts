@@ -1,1 +1,2 @@
 export { HabitChecklist } from "./ui/HabitChecklist";
+export { HabitsScreen } from "./ui/HabitsScreen";

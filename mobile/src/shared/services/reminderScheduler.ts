@@ -5,13 +5,13 @@ import type { CalendarDate } from "@/shared/lib/calendarDate";
 export type NotificationPermission = "undetermined" | "granted" | "denied";
 
 /** What the button of a reminder logs. */
-export type ReminderAction = { type: "checkHabit"; habitId: string } | { type: "logWater"; ml: number };
+type ReminderAction = { type: "checkHabit"; habitId: string } | { type: "logWater"; ml: number };
 
 /** One local notification with one button. It is shown once and does not repeat. */
 export interface Reminder {
   id: string;
   userId: string;
-  /** The day that `action` applies to, whenever the button is pressed. */
+  /** The day whose habit check or water goal the reminder is about. */
   date: CalendarDate;
   timestampMs: number;
   title: string;
@@ -20,6 +20,13 @@ export interface Reminder {
   actionLabel: string;
   /** The id of the record that `action` creates, so that a press reported twice creates one record. */
   idempotencyKey: string;
+}
+
+export interface ScheduledReminders {
+  /** The reminders that wait for their time. */
+  pending: Reminder[];
+  /** The reminders that the notification center still shows. */
+  delivered: Reminder[];
 }
 
 export interface ReminderEvent {
@@ -37,8 +44,7 @@ export interface ReminderScheduler {
   /** Shows the system's prompt, and resolves once `permission` holds the answer. */
   requestPermission(): Promise<void>;
   openSystemSettings(): Promise<void>;
-  /** Returns the reminders that wait for their time, and those that the notification center still shows. */
-  listReminders(): Promise<{ pending: Reminder[]; delivered: Reminder[] }>;
+  listReminders(): Promise<ScheduledReminders>;
   /** Replaces pending reminders that have the same ids. Rejects when a `timestampMs` is not in the future. */
   scheduleReminders(reminders: readonly Reminder[]): Promise<void>;
   /** Removes pending and delivered reminders. */

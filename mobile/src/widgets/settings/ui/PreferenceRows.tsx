@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { savePreferences } from "@/entities/account";
 import { APPEARANCES, useAppearance } from "@/entities/account/ui";
+import { RemindersRow } from "@/features/reminders";
 import type { UnitSystem } from "@/shared/api";
 import { useAccountSession, useSyncStatus } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
@@ -41,6 +42,7 @@ export function PreferenceRows(): ReactElement {
 
   return (
     <RowGroup>
+      <RemindersRow />
       <MenuRow
         icon="scale"
         label={t("settings.units")}

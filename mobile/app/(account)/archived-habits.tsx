@@ -1,0 +1,1 @@
+export { ArchivedHabitsScreen as default } from "@/features/habit-editor";

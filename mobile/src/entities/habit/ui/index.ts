@@ -1,0 +1,1 @@
+export { NEW_HABIT_ID, openHabitEditor } from "./openHabitEditor";

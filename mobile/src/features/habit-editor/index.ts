@@ -1,0 +1,2 @@
+export { ArchivedHabitsScreen } from "./ui/ArchivedHabitsScreen";
+export { HabitEditor } from "./ui/HabitEditor";

@@ -1,0 +1,1 @@
+export { HabitDetailsScreen } from "./ui/HabitDetailsScreen";
