@@ -8,4 +8,13 @@ export {
   selectMealEntries,
   updateEntries,
 } from "./model/entries";
+export {
+  findUsualFoods,
+  getFoodKey,
+  groupHistoryByFood,
+  listRecentEntries,
+  readHistory,
+  type EntryHistory,
+} from "./model/history";
 export { getMealForTime, MEALS, USUAL_MEAL_TIMES, type MealSlot } from "./model/meals";
+export { createNameMatcher } from "./model/nameMatcher";

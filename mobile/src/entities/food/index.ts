@@ -1,3 +1,4 @@
+export { findEntryItem, getCurrentAmount, getCurrentContent, hasDeletedItem } from "./model/currentContent";
 export { convertEntryToFood, createEntryContent, isLoggableAmount } from "./model/entryContent";
 export { findLibraryItem } from "./model/findLibraryItem";
 export {
@@ -24,3 +25,5 @@ export { saveProduct, type ProductFields } from "./model/saveProduct";
 export { filterLibraryItems } from "./model/search/filterLibraryItems";
 export { calculateTemplateTotals, getTemplateItemAmount, listTemplateContents } from "./model/templateContents";
 export { convertEntryToTemplateItem, createTemplateItem } from "./model/templateItems";
+export type { MealLine } from "./model/typed-meal/mealLine";
+export { parseMealText } from "./model/typed-meal/parseMealText";

@@ -4,3 +4,4 @@ export { DayChips, MealSlotPicker } from "./MealSlotPicker";
 export { SelectedDateProvider, useSelectedDate } from "./SelectedDateProvider";
 export { useDayPicker } from "./useDayPicker";
 export { useEntryActions } from "./useEntryActions";
+export { useEntryToggles } from "./useEntryToggles";

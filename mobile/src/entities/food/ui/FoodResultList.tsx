@@ -1,5 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAccountSession } from "@/shared/context";
@@ -17,6 +17,8 @@ interface FoodResultListProps {
   getAmount?: (item: LibraryItem) => Amount | undefined;
   /** Renders a control at the end of a row. */
   renderAction?: (item: LibraryItem) => ReactNode;
+  /** Further results, shown before `items`. */
+  leadingRows?: ReactElement;
 }
 
 /** Search results, followed by a way to create the product that was not found. */
@@ -26,13 +28,22 @@ export function FoodResultList({
   onCreateProduct,
   getAmount,
   renderAction,
+  leadingRows,
 }: FoodResultListProps): ReactElement {
   const { t } = useTranslation();
   const { store } = useAccountSession();
   const formatter = useFormatter();
   const createAction = { label: t("food.createProduct"), icon: "add", onPress: onCreateProduct } as const;
+  const listRef = useRef<FlashListRef<LibraryItem>>(null);
+  const bestMatchId = items[0]?.record.id;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [bestMatchId]);
+
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={item => item.record.id}
       renderItem={({ item }) => (
@@ -44,16 +55,18 @@ export function FoodResultList({
         />
       )}
       ItemSeparatorComponent={RowSeparator}
-      ListEmptyComponent={
-        <EmptyState
-          icon="search"
-          title={t("food.noResultsTitle")}
-          message={t("food.noResultsMessage")}
-          action={createAction}
-        />
-      }
+      ListHeaderComponent={leadingRows}
       ListFooterComponent={
-        items.length > 0 ? <AppButton variant="secondary" {...createAction} style={styles.createButton} /> : null
+        items.length > 0 || leadingRows ? (
+          <AppButton variant="secondary" {...createAction} style={styles.createButton} />
+        ) : (
+          <EmptyState
+            icon="search"
+            title={t("food.noResultsTitle")}
+            message={t("food.noResultsMessage")}
+            action={createAction}
+          />
+        )
       }
       // A new query shows its best match, not the row that happened to be visible.
       maintainVisibleContentPosition={{ disabled: true }}

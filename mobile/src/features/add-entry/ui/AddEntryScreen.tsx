@@ -1,129 +1,124 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { getGoals } from "@/entities/account";
-import { describeKcalBalance, getMealForTime, MEALS, type MealSlot } from "@/entities/diary";
-import { MEAL_ICONS, useEntryActions, useSelectedDate } from "@/entities/diary/ui";
-import {
-  convertItemToFood,
-  createEntryContent,
-  createLibrarySearch,
-  listTemplateContents,
-  storeReferenceProducts,
-  type LibraryItem,
-} from "@/entities/food";
-import { AmountSheet, FoodResultList, useProductCreation } from "@/entities/food/ui";
+import { StyleSheet } from "react-native";
+import { getCurrentMealSlot, MEALS, readHistory, type MealSlot } from "@/entities/diary";
+import { useSelectedDate } from "@/entities/diary/ui";
+import { useProductCreation } from "@/entities/food/ui";
 import { useAccountSession, useToday } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
-import { getCurrentDateTime } from "@/shared/lib/localTime";
-import { sumNutrients, type Nutrients } from "@/shared/lib/nutrients";
-import {
-  AppText,
-  Chip,
-  ChipRow,
-  closeScreen,
-  Icon,
-  ListScreen,
-  ScreenHeader,
-  SearchField,
-  space,
-  Touchable,
-  useSheets,
-  useWriteOnce,
-} from "@/shared/ui";
+import { AppButton, ListScreen, ScreenHeader, SearchField, space } from "@/shared/ui";
+import { listKeptLines, listMealChoices, type DraftLine } from "../model/draftLines";
+import { createItemChoice } from "../model/foodChoice";
+import { useEntryQuery } from "../model/useEntryQuery";
+import { AddedBar } from "./AddedBar";
+import { MatchList } from "./MatchList";
+import { MealSwitcher } from "./MealSwitcher";
+import { SuggestionList } from "./SuggestionList";
+import { CaloriesPreview, TypedMealPreview } from "./TypedMealPreview";
+import { useChoiceActions } from "./useChoiceActions";
 
 /** Adds to the day that Today shows. `mealParam` names the meal; without a valid one, the time of day decides. */
 export function AddEntryScreen({ mealParam }: { mealParam: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
-  const session = useAccountSession();
-  const today = useToday();
+  const { formatKcal } = useFormatter();
+  const { store, clock } = useAccountSession();
   const { selectedDate } = useSelectedDate();
-  const { openSheet, openChoices } = useSheets();
-  const { logWithUndo } = useEntryActions();
-  const writeOnce = useWriteOnce();
+  const today = useToday();
   const [slot, setSlot] = useState<MealSlot>(() => ({
     date: selectedDate,
-    meal: MEALS.find(meal => meal === mealParam) ?? getMealForTime(getCurrentDateTime(session.clock).time),
+    meal: MEALS.find(meal => meal === mealParam) ?? getCurrentMealSlot(clock).meal,
   }));
-  const [query, setQuery] = useState("");
-  const [searchLibrary] = useState(() => createLibrarySearch(session.store, ["product", "recipe", "template"]));
-  const searchedQuery = useDeferredValue(query.trim());
-  const results = useMemo(() => (searchedQuery ? searchLibrary(searchedQuery) : []), [searchLibrary, searchedQuery]);
-  const createProduct = useProductCreation(record => selectItem({ type: "product", record }));
-
-  function describeBalanceAfter(nutrients: Nutrients): string {
-    const dayKcal = sumNutrients([...session.store.listPartition("diaryEntry", slot.date), nutrients]).kcal;
-    const balance = describeKcalBalance(dayKcal, getGoals(session.store, slot.date).kcal, formatter);
-    return t("diary.balanceAfterEntry", { balance });
-  }
-
-  function selectItem(item: LibraryItem): void {
-    if (item.type === "template") {
-      writeOnce(() => {
-        logWithUndo(listTemplateContents(item.record, session.store), slot);
-        closeScreen();
-      });
-      return;
-    }
-    const food = convertItemToFood(item, session.store);
-    openSheet(food.name, closeSheet => (
-      <AmountSheet
-        food={food}
-        describeEffect={describeBalanceAfter}
-        submitLabel={t("diary.addToMeal", { meal: t(`diary.mealsInSentence.${slot.meal}`) })}
-        onSubmit={amount => {
-          storeReferenceProducts(session, [item]);
-          logWithUndo([createEntryContent(food, amount)], slot);
-          closeSheet();
-          closeScreen();
-        }}
-      />
-    ));
-  }
-
-  function chooseMeal(): void {
-    openChoices({
-      title: t("diary.meal"),
-      choices: MEALS.map(meal => ({ value: meal, label: t(`diary.meals.${meal}`), icon: MEAL_ICONS[meal] })),
-      value: slot.meal,
-      onChange: meal => setSlot({ ...slot, meal }),
-    });
-  }
-
-  const title = (
-    <Touchable onPress={chooseMeal} style={styles.title}>
-      <View style={styles.titleLine}>
-        <AppText weight="semibold" isCompact>
-          {t(`diary.meals.${slot.meal}`)}
-        </AppText>
-        <Icon name="chevron-down" size={16} color="textMuted" />
-      </View>
-      <AppText variant="caption" color="textMuted" isCompact>
-        {formatter.formatRelativeDate(slot.date, today)}
-      </AppText>
-    </Touchable>
+  // Read once, so that adding a food does not reorder the suggestions.
+  const [history] = useState(() => readHistory(store, selectedDate > today ? selectedDate : today));
+  const { text, search, result, getCurrentResult, changeText, changeLine } = useEntryQuery();
+  const actions = useChoiceActions(slot);
+  const createProduct = useProductCreation(record =>
+    actions.selectChoice(createItemChoice({ type: "product", record })),
   );
+  const lines = result.kind === "lines" ? listKeptLines(result.lines) : [];
+
+  function submitText(): void {
+    const currentResult = getCurrentResult();
+    if (currentResult.kind === "calories") {
+      actions.submitCalories(currentResult.kcal);
+    } else if (currentResult.kind === "lines") {
+      actions.submitChoices(listMealChoices(currentResult.lines));
+    }
+  }
+
+  function removeLine(line: DraftLine): void {
+    if (lines.length === 1) {
+      changeText("");
+    } else {
+      changeLine({ ...line, isRemoved: true });
+    }
+  }
+
+  function renderBody(): ReactElement {
+    if (!search || result.kind === "blank") {
+      return (
+        <SuggestionList
+          history={history}
+          meal={slot.meal}
+          actions={actions}
+          onCreateProduct={createProduct}
+          onSelectExample={changeText}
+        />
+      );
+    }
+    switch (result.kind) {
+      case "matches":
+        return (
+          <MatchList
+            items={result.items}
+            manualChoices={result.manualChoices}
+            search={search}
+            actions={actions}
+            onCreateProduct={() => createProduct(text.trim())}
+          />
+        );
+      case "calories":
+        return <CaloriesPreview kcal={result.kcal} onEdit={() => actions.openQuickAdd({ kcal: result.kcal })} />;
+      case "lines":
+        return <TypedMealPreview lines={lines} search={search} onChangeLine={changeLine} onRemoveLine={removeLine} />;
+    }
+  }
+
+  function renderFooter(): ReactElement | undefined {
+    const meal = t(`diary.mealsInSentence.${slot.meal}`);
+    if (result.kind === "calories") {
+      return (
+        <AppButton label={t("addEntry.submit", { quantity: formatKcal(result.kcal), meal })} onPress={submitText} />
+      );
+    }
+    if (result.kind === "lines") {
+      const label = t(lines.length > 1 ? "addEntry.submit" : "diary.addToMeal", { quantity: lines.length, meal });
+      return <AppButton label={label} isDisabled={listMealChoices(lines).length === 0} onPress={submitText} />;
+    }
+    return actions.addedEntries.length > 0 ? (
+      <AddedBar entries={actions.addedEntries} meal={slot.meal} onDone={actions.finishAdding} />
+    ) : undefined;
+  }
 
   return (
-    <ListScreen header={<ScreenHeader dismissal="close" title={title} />}>
-      <View style={styles.controls}>
-        <SearchField autoFocus label={t("addEntry.searchLabel")} value={query} onChangeText={setQuery} />
-        {query === "" && (
-          <ChipRow>
-            <Chip icon="add" label={t("food.createProduct")} onPress={createProduct} />
-          </ChipRow>
-        )}
-      </View>
-      {searchedQuery !== "" && (
-        <FoodResultList items={results} onSelect={selectItem} onCreateProduct={() => createProduct(searchedQuery)} />
-      )}
+    <ListScreen
+      header={<ScreenHeader dismissal="close" title={<MealSwitcher slot={slot} onChange={setSlot} />} />}
+      footer={renderFooter()}
+    >
+      <SearchField
+        autoFocus
+        label={t("addEntry.searchLabel")}
+        value={text}
+        onChangeText={changeText}
+        enterKeyHint="done"
+        onSubmitEditing={submitText}
+        containerStyle={styles.searchField}
+      />
+      {renderBody()}
     </ListScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { alignItems: "center", padding: space.xs },
-  titleLine: { flexDirection: "row", alignItems: "center", gap: space.xs },
-  controls: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  searchField: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
 });

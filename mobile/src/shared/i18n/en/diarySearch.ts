@@ -1,1 +1,15 @@
-export const diarySearch = {} as const;
+export const diarySearch = {
+  searchLabel: "Search your diary",
+  periods: { anyTime: "Any time", thisWeek: "This week", thisMonth: "This month", custom: "Custom" },
+  startDate: "From",
+  endDate: "To",
+  searching: "Searching older days…",
+  emptyTitle: "Nothing to search yet",
+  emptyMessage: "Everything you log can be found here later.",
+  noResultsTitle: "No entries found",
+  noResultsMessage: "Check the spelling, or try a shorter word.",
+  noFilteredResultsMessage: "Nothing matches for these meals and dates.",
+  clearFilters: "Clear filters",
+  openDay: "Open this day",
+  logAgain: "Log again",
+} as const;

@@ -10,4 +10,6 @@ export const today = {
   addFoodToMeal: "Add food to {{meal}}",
   mealActions: "{{meal}} actions",
   clearMeal: "Delete all entries",
+  sameAsYesterday: "Same as yesterday",
+  sameAsPreviousDay: "Same as the day before",
 } as const;

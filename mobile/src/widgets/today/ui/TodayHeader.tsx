@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -35,7 +36,9 @@ export function TodayHeader(): ReactElement {
           </AppText>
           <Icon name="chevron-down" size={16} color="textMuted" />
         </Touchable>
-        <View style={[styles.side, styles.trailingSide]} />
+        <View style={[styles.side, styles.trailingSide]}>
+          <IconButton icon="search" label={t("diarySearch.searchLabel")} onPress={() => router.navigate("/search")} />
+        </View>
       </View>
       <WeekStrip selectedDate={selectedDate} onSelectDate={selectDate} />
     </View>

@@ -1,17 +1,19 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSelectedDate } from "@/entities/diary/ui";
 import { EntryRow } from "@/features/edit-entry";
 import { HabitChecklist } from "@/features/habit-tracker";
+import { PreviousMealChip, UsualFoodChips } from "@/features/meal-suggestions";
 import { FirstPullNotice } from "@/features/sync-status";
 import { WaterCard } from "@/features/water-log";
 import { useRecords } from "@/shared/context";
 import { sumNutrients } from "@/shared/lib/nutrients";
 import { defineStyles, EmptyState, Icon, ListScreen, radius, RowSeparator, size, space, Touchable } from "@/shared/ui";
-import { listDayRows, type DayRow } from "../model/dayRows";
+import type { DayRow } from "../model/dayRows";
 import { openAddEntry } from "../model/openAddEntry";
+import { useDayRows } from "../model/useDayRows";
 import { MealHeader } from "./MealHeader";
 import { NutritionCard } from "./NutritionCard";
 import { TodayHeader } from "./TodayHeader";
@@ -21,8 +23,15 @@ export function TodayScreen(): ReactElement {
   const styles = useLocalStyles();
   const { selectedDate } = useSelectedDate();
   const entries = useRecords(store => store.listPartition("diaryEntry", selectedDate));
-  const rows = useMemo(() => listDayRows(selectedDate, entries), [selectedDate, entries]);
+  const rows = useDayRows(selectedDate, entries);
   const isEmptyDay = entries.length === 0;
+  // Above suggestions, the empty state would hide them below the fold and move them when the first entry removes it.
+  const hasLeadingEmptyState = rows.every(row => row.kind === "mealHeader");
+  const emptyStateProps = {
+    icon: "restaurant-outline",
+    title: t("today.emptyTitle"),
+    message: t("today.emptyMessage"),
+  } as const;
 
   return (
     <ListScreen hasTabBar header={<TodayHeader />}>
@@ -33,24 +42,27 @@ export function TodayScreen(): ReactElement {
         renderItem={renderDayRow}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
-        ListFooterComponent={<HabitChecklist date={selectedDate} />}
+        ListFooterComponent={
+          <>
+            {isEmptyDay && !hasLeadingEmptyState && <EmptyState {...emptyStateProps} />}
+            <HabitChecklist date={selectedDate} />
+          </>
+        }
         ListHeaderComponent={
           <View style={styles.summary}>
             <FirstPullNotice />
             <NutritionCard date={selectedDate} totals={sumNutrients(entries)} />
             <WaterCard date={selectedDate} />
-            {isEmptyDay && (
+            {hasLeadingEmptyState && (
               <EmptyState
-                icon="restaurant-outline"
-                title={t("today.emptyTitle")}
-                message={t("today.emptyMessage")}
+                {...emptyStateProps}
                 action={{ label: t("today.addFood"), icon: "add", onPress: openAddEntry }}
               />
             )}
           </View>
         }
       />
-      {!isEmptyDay && (
+      {!hasLeadingEmptyState && (
         <Touchable aria-label={t("today.addFood")} onPress={() => openAddEntry()} style={styles.addButton}>
           <Icon name="add" size={28} color="onAccent" />
         </Touchable>
@@ -60,15 +72,21 @@ export function TodayScreen(): ReactElement {
 }
 
 function renderDayRow({ item: row }: ListRenderItemInfo<DayRow>): ReactElement {
-  if (row.kind === "mealHeader") {
-    return <MealHeader slot={row.slot} entries={row.entries} />;
+  switch (row.kind) {
+    case "mealHeader":
+      return <MealHeader slot={row.slot} entries={row.entries} />;
+    case "usualFoods":
+      return <UsualFoodChips slot={row.slot} usualEntries={row.usualEntries} mealEntries={row.entries} />;
+    case "previousMeal":
+      return <PreviousMealChip slot={row.slot} previousEntries={row.previousEntries} />;
+    case "entry":
+      return (
+        <>
+          {!row.isFirstOfMeal && <RowSeparator />}
+          <EntryRow entry={row.entry} />
+        </>
+      );
   }
-  return (
-    <>
-      {!row.isFirstOfMeal && <RowSeparator />}
-      <EntryRow entry={row.entry} />
-    </>
-  );
 }
 
 const useLocalStyles = defineStyles(colors => ({

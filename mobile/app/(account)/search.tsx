@@ -1,0 +1,1 @@
+export { DiarySearchScreen as default } from "@/features/diary-search";

@@ -1,0 +1,1 @@
+export { DiarySearchScreen } from "./ui/DiarySearchScreen";

@@ -1,0 +1,3 @@
+export { listUsualEntries } from "./model/usualEntries";
+export { PreviousMealChip } from "./ui/PreviousMealChip";
+export { UsualFoodChips } from "./ui/UsualFoodChips";
