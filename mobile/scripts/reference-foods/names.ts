@@ -3,7 +3,7 @@ import { truncateText } from "@/shared/lib/text";
 
 export type Replacement = [pattern: RegExp, replacement: string];
 
-/** Removes USDA's catalog headings and boilerplate, and spells out its abbreviations. */
+/** Removes USDA's catalog headings and boilerplate, spells out its abbreviations and corrects its typos. */
 const DESCRIPTION_REPLACEMENTS: Replacement[] = [
   [/\s+/g, " "],
   [/^(Alcoholic beverages?|Beverages|Crustaceans|Mollusks|Spices|Snacks|Game meat|Leavening agents), (?!NFS)/i, ""],
@@ -12,6 +12,11 @@ const DESCRIPTION_REPLACEMENTS: Replacement[] = [
   [/, Restaurant$/, ", restaurant"],
   [/^Cereals ready-to-eat/, "Cereal"],
   [/^Babyfood/, "Baby food"],
+  [/Bluberries/, "Blueberries"],
+  [/Chesnut/, "chestnut"],
+  [/mulligatawany/, "mulligatawny"],
+  [/Pannetone/, "Panettone"],
+  [/Turrnip/, "Turnip"],
   [/ ?\((includes|include|may contain) [^)]*\)/gi, ""],
   [/, (broilers? or fryers|variety meats and by-products|all grades|all classes|mixed species|mature seeds)/g, ""],
   [/^(Pork|Lamb), (fresh|domestic),/, "$1,"],
@@ -60,6 +65,7 @@ const SYNONYMS: Replacement[] = [
   [/\bbread, toasted/i, "toast"],
   [/\bbroiled/i, "grilled"],
   [/\bbarbecue\b/i, "bbq"],
+  [/\bcola\b/i, "coke"],
   [/\bmayonnaise/i, "mayo"],
   [/\bvegetables?\b/i, "veggie"],
   [/\blowfat/i, "low fat"],
