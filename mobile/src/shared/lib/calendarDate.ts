@@ -1,4 +1,7 @@
+import { addMonths } from "date-fns/addMonths";
 import { millisecondsInDay } from "date-fns/constants";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
 
 /**
  * A day of the user's calendar as `yyyy-mm-dd`. String order is chronological order. It has no time zone: `Date` parses
@@ -17,10 +20,9 @@ export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {
   return formatCalendarDate(Date.parse(date) + dayCount * millisecondsInDay);
 }
 
-/** Returns the first day of the month that is `monthCount` months after the month of `date`. */
+/** Returns the same day `monthCount` months after `date`, or the last day of a shorter month. */
 export function shiftMonth(date: CalendarDate, monthCount: number): CalendarDate {
-  const midnight = new Date(date);
-  return formatCalendarDate(midnight.setUTCMonth(midnight.getUTCMonth() + monthCount, 1));
+  return formatISO(addMonths(parseISO(date), monthCount), { representation: "date" });
 }
 
 /** Returns the number of days from `startDate` to `endDate`, negative if `endDate` is earlier. */

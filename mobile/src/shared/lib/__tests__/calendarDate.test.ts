@@ -1,7 +1,11 @@
-import { countDaysBetween, getWeekStart, listDates, shiftDate } from "../calendarDate";
+import { countDaysBetween, getWeekStart, listDates, shiftDate, shiftMonth } from "../calendarDate";
 
 test("shifts a date across a year boundary", () => {
   expect(shiftDate("2027-01-01", -1)).toBe("2026-12-31");
+});
+
+test("shifts to the last day of a shorter month", () => {
+  expect(shiftMonth("2027-03-31", -1)).toBe("2027-02-28");
 });
 
 test("counts whole days across a clock change", () => {
