@@ -15,7 +15,7 @@ export {
 } from "./model/food";
 export { getDisplayedFood } from "./model/foodReferences";
 export { describeEnergyDensity, describeLibraryItem } from "./model/itemDescriptions";
-export { appendNameSuffix, sortItemsByName } from "./model/itemNames";
+export { appendNameSuffix } from "./model/itemNames";
 export type { FoodItem, LibraryItem } from "./model/libraryItem";
 export { createLibrarySearch, listOwnItems } from "./model/librarySearch";
 export { describeLoggingProblem, describeRecipeProblem, describeTemplateProblem } from "./model/loggingProblems";
@@ -23,6 +23,7 @@ export { calculateServingNutrients, getServingsRules, saveRecipe, type RecipeFie
 export { storeReferenceProducts } from "./model/referenceProducts";
 export { saveProduct, type ProductFields } from "./model/saveProduct";
 export { filterLibraryItems } from "./model/search/filterLibraryItems";
+export { listOwnItemsByName } from "./model/sortedItems";
 export { calculateTemplateTotals, getTemplateItemAmount, listTemplateContents } from "./model/templateContents";
 export { convertEntryToTemplateItem, createTemplateItem } from "./model/templateItems";
 export type { MealLine } from "./model/typed-meal/mealLine";

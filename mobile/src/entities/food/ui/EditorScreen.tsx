@@ -12,16 +12,11 @@ import {
   useWriteOnce,
   type IconName,
 } from "@/shared/ui";
+import type { EditorState } from "./useEditorForm";
 
-/** Validates and saves an editor's form. `onSaved` runs only if both succeed. */
-export type SaveEdits = (onSaved: () => void) => void;
-
-interface EditorScreenProps {
+interface EditorScreenProps extends EditorState {
   title: string;
   headerActions: ReactNode;
-  isDeleted: boolean;
-  hasUnsavedChanges: boolean;
-  saveEdits: SaveEdits;
   /** The button beside Save. It saves first, so it always acts on what the form shows. */
   mainAction: { label: string; icon: IconName; onPress: () => void };
   children: ReactNode;

@@ -1,11 +1,12 @@
 export { AmountSheet } from "./AmountSheet";
 export { EditorFoodList } from "./EditorFoodList";
-export { EditorScreen, type SaveEdits } from "./EditorScreen";
+export { EditorScreen } from "./EditorScreen";
 export { FoodResultList } from "./FoodResultList";
 export { IngredientRow } from "./IngredientRow";
 export { RemoveFoodButton } from "./RemoveFoodButton";
 export { ServingsStepper } from "./ServingsStepper";
 export { TemplateItemRow } from "./TemplateItemRow";
+export { useEditorForm, type SaveEdits } from "./useEditorForm";
 export { useFoodPicker } from "./useFoodPicker";
 export { useLibraryLookup } from "./useLibraryLookup";
 export { useProductCreation } from "./useProductCreation";

@@ -13,8 +13,8 @@ import { useProductCreation } from "./useProductCreation";
 
 interface FoodPickerOptions<Row> extends FoodSearchOptions {
   addLabel: string;
-  rows: readonly Row[];
-  onChange: (rows: Row[]) => void;
+  rows: Row[];
+  onChange: (updateRows: (currentRows: Row[]) => Row[]) => void;
   createRow: (id: string, food: Food, amount: Amount) => Row;
   /** Returns the amount that the sheet of a new row starts with. */
   getInitialAmount: (food: Food) => Amount;
@@ -46,9 +46,13 @@ export function useFoodPicker<Row extends { id: string }>({
   const session = useAccountSession();
   const createProduct = useProductCreation(record => openNewRowAmount({ type: "product", record }));
 
-  const listOtherRows = (rowId: string): Row[] => rows.filter(row => row.id !== rowId);
-  const removeRow = (rowId: string): void => onChange(listOtherRows(rowId));
-  const replaceRow = (newRow: Row): void => onChange(rows.map(row => (row.id === newRow.id ? newRow : row)));
+  function removeRow(rowId: string): void {
+    onChange(currentRows => currentRows.filter(row => row.id !== rowId));
+  }
+
+  function replaceRow(newRow: Row): void {
+    onChange(currentRows => currentRows.map(row => (row.id === newRow.id ? newRow : row)));
+  }
 
   function openNewRowAmount(item: FoodItem, closeSearch?: () => void): void {
     const food = convertItemToFood(item, session.store);
@@ -56,11 +60,12 @@ export function useFoodPicker<Row extends { id: string }>({
       <AmountSheet
         food={food}
         initialAmount={getInitialAmount(food)}
-        describeEffect={nutrients => describeTotal([...rows], nutrients)}
+        describeEffect={nutrients => describeTotal(rows, nutrients)}
         submitLabel={addLabel}
         onSubmit={amount => {
           storeReferenceProducts(session, [item]);
-          onChange([...rows, createRow(session.createId(), food, amount)]);
+          const newRow = createRow(session.createId(), food, amount);
+          onChange(currentRows => [...currentRows, newRow]);
           closeSheet();
           closeSearch?.();
         }}
@@ -80,12 +85,13 @@ export function useFoodPicker<Row extends { id: string }>({
   }
 
   function openRowAmount(rowId: string, food: Food, initialAmount: Amount | undefined): void {
+    const otherRows = rows.filter(row => row.id !== rowId);
     openSheet(food.name, closeSheet => (
       <AmountSheet
         food={food}
         initialAmount={initialAmount}
         titleAction={<RemoveFoodButton name={food.name} onRemove={() => removeRow(rowId)} closeSheet={closeSheet} />}
-        describeEffect={nutrients => describeTotal(listOtherRows(rowId), nutrients)}
+        describeEffect={nutrients => describeTotal(otherRows, nutrients)}
         submitLabel={t("library.update")}
         onSubmit={amount => {
           replaceRow(createRow(rowId, food, amount));

@@ -10,7 +10,7 @@ interface IngredientSectionProps {
   ingredients: RecipeIngredient[];
   servings: number;
   error: string | undefined;
-  onChange: (ingredients: RecipeIngredient[]) => void;
+  onChange: (updateIngredients: (currentIngredients: RecipeIngredient[]) => RecipeIngredient[]) => void;
 }
 
 export const IngredientSection = memo(function IngredientSection({

@@ -1,22 +1,14 @@
-import { revalidateLogic, useStore } from "@tanstack/react-form";
 import { router } from "expo-router";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getServingsRules, saveRecipe } from "@/entities/food";
-import { EditorScreen, ServingsStepper, type SaveEdits } from "@/entities/food/ui";
+import { EditorScreen, ServingsStepper, useEditorForm, type SaveEdits } from "@/entities/food/ui";
 import { useAccountSession, useRecords } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
 import { parseNumberField } from "@/shared/lib/fieldSchemas";
-import { isJsonEqual } from "@/shared/lib/json";
-import { AppText, attemptWrite, closeScreen, ErrorText, SectionLabel, showToast, space, useAppForm } from "@/shared/ui";
-import {
-  createCookedWeightSchema,
-  createRecipeFormValues,
-  createRecipeSchema,
-  NEW_RECIPE,
-  type RecipeFormValues,
-} from "../model/recipeForm";
+import { AppText, ErrorText, SectionLabel, space } from "@/shared/ui";
+import { createCookedWeightSchema, createRecipeFormValues, createRecipeSchema, NEW_RECIPE } from "../model/recipeForm";
 import { IngredientSection } from "./IngredientSection";
 import { RecipeNutrition } from "./RecipeNutrition";
 
@@ -37,40 +29,21 @@ export function RecipeEditorScreen({
   const session = useAccountSession();
   const storedRecipe = useRecords(store => store.getRecord("recipe", recipeId));
   const recipe = useMemo(() => storedRecipe ?? { ...NEW_RECIPE, name: initialName }, [storedRecipe, initialName]);
-  // An untouched form follows its default values, and so shows an edit that arrives from another device.
-  const defaultValues = useMemo(() => createRecipeFormValues(recipe, formatter), [recipe, formatter]);
-  const schema = useMemo(() => createRecipeSchema(recipe, formatter), [recipe, formatter]);
-  const form = useAppForm({
-    defaultValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema },
-    onSubmitMeta: { onSaved: closeScreen },
-    onSubmit: ({ value, meta }) => attemptWrite(() => saveValues(value)) && meta.onSaved(),
-    onSubmitInvalid: () => showToast(t("library.invalidForm")),
+  const { form, values, editorState } = useEditorForm({
+    storedRecord: storedRecipe,
+    defaultValues: useMemo(() => createRecipeFormValues(recipe, formatter), [recipe, formatter]),
+    schema: useMemo(() => createRecipeSchema(recipe, formatter), [recipe, formatter]),
+    saveFields: fields => saveRecipe(session, recipeId, fields),
+    savedMessage: t("recipeEditor.saved"),
   });
-  const values = useStore(form.store, state => state.values);
-  const hasUnsavedChanges = !isJsonEqual(values, defaultValues);
   const servings = parseNumberField(values.servings, getServingsRules(formatter)) ?? recipe.servings;
   const cookedWeightG = createCookedWeightSchema(recipe.cookedWeightG, formatter).safeParse(values.cookedWeight).data;
-  const saveEdits: SaveEdits = onSaved => form.handleSubmit({ onSaved });
-
-  function saveValues(validValues: RecipeFormValues): void {
-    // Writing an unchanged recipe would supersede an edit from another device that has not arrived yet.
-    if (hasUnsavedChanges || !storedRecipe || storedRecipe.deleted) {
-      const fields = schema.parse(validValues);
-      saveRecipe(session, recipeId, fields);
-      form.reset(createRecipeFormValues(fields, formatter));
-      showToast(t("recipeEditor.saved"));
-    }
-  }
 
   return (
     <EditorScreen
+      {...editorState}
       title={t(storedRecipe ? "food.recipe" : "library.recipe.create")}
-      headerActions={renderHeaderActions(saveEdits)}
-      isDeleted={storedRecipe?.deleted ?? false}
-      hasUnsavedChanges={hasUnsavedChanges}
-      saveEdits={saveEdits}
+      headerActions={renderHeaderActions(editorState.saveEdits)}
       mainAction={{
         label: t("recipeEditor.cook"),
         icon: "flame",

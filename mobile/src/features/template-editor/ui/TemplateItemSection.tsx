@@ -17,7 +17,7 @@ import { showToast, useSheets } from "@/shared/ui";
 interface TemplateItemSectionProps {
   items: TemplateItem[];
   error: string | undefined;
-  onChange: (items: TemplateItem[]) => void;
+  onChange: (updateItems: (currentItems: TemplateItem[]) => TemplateItem[]) => void;
 }
 
 export const TemplateItemSection = memo(function TemplateItemSection({

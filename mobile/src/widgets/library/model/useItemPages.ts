@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { filterLibraryItems, sortItemsByName, type LibraryItem } from "@/entities/food";
+import { filterLibraryItems, listOwnItemsByName, type LibraryItem } from "@/entities/food";
 import { useRecords } from "@/shared/context";
 
 const PAGE_SIZE = 40;
@@ -12,13 +12,9 @@ interface ItemPages {
   loadNextPage(): void;
 }
 
-/** Lists the user's own items of `type` that match `query`. Reference foods that were merely used are left out. */
+/** Lists the user's own items of `type` that match `query`. */
 export function useItemPages(type: LibraryItem["type"], query: string): ItemPages {
-  const records = useRecords(store => store.listRecords(type));
-  const sortedItems = useMemo(() => {
-    const ownRecords = records.filter(record => record.source !== "reference");
-    return sortItemsByName(ownRecords.map(record => ({ type, record }) as LibraryItem));
-  }, [records, type]);
+  const sortedItems = useRecords(store => listOwnItemsByName(store, type));
   const matchingItems = useMemo(() => filterLibraryItems(sortedItems, query), [sortedItems, query]);
   const [paging, setPaging] = useState({ query, itemCount: PAGE_SIZE });
   const itemCount = paging.query === query ? paging.itemCount : PAGE_SIZE;

@@ -1,0 +1,36 @@
+import { compareStrings } from "@/shared/lib/text";
+import type { RecordStore } from "@/shared/sync";
+import type { LibraryItem } from "./libraryItem";
+import { listOwnItems } from "./librarySearch";
+import { memoizeByIdentity } from "./search/memoize";
+
+const PADDED_NUMBER_LENGTH = 8;
+
+const sortedItemsByRecordList = new WeakMap<object, readonly LibraryItem[]>();
+
+const getSortKey = memoizeByIdentity(({ name }: { name: string }) =>
+  name
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/\d+/g, digits => digits.padStart(PADDED_NUMBER_LENGTH, "0")),
+);
+
+/** Compares cached keys, because on Hermes each `Intl.Collator` comparison is a call into the platform. */
+function sortItemsByName(items: readonly LibraryItem[]): LibraryItem[] {
+  return items
+    .map(item => ({ item, key: getSortKey(item.record) }))
+    .sort((left, right) => compareStrings(left.key, right.key))
+    .map(({ item }) => item);
+}
+
+/**
+ * Returns the user's own items of `type` by name, without case or accents and with numbers by value. The result is the
+ * same array until one of those records changes.
+ */
+export function listOwnItemsByName(store: RecordStore, type: LibraryItem["type"]): readonly LibraryItem[] {
+  const recordList = store.listRecords(type);
+  const items = sortedItemsByRecordList.get(recordList) ?? sortItemsByName(listOwnItems(store, type));
+  sortedItemsByRecordList.set(recordList, items);
+  return items;
+}
