@@ -23,7 +23,7 @@ export { calculateServingNutrients, getServingsRules, saveRecipe, type RecipeFie
 export { storeReferenceProducts } from "./model/referenceProducts";
 export { saveProduct, type ProductFields } from "./model/saveProduct";
 export { filterLibraryItems } from "./model/search/filterLibraryItems";
-export { listOwnItemsByName } from "./model/sortedItems";
+export { listOwnItemsByName, prepareItemFilter } from "./model/sortedItems";
 export { calculateTemplateTotals, getTemplateItemAmount, listTemplateContents } from "./model/templateContents";
 export { convertEntryToTemplateItem, createTemplateItem } from "./model/templateItems";
 export type { MealLine } from "./model/typed-meal/mealLine";

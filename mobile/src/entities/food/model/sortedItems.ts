@@ -2,6 +2,7 @@ import { compareStrings } from "@/shared/lib/text";
 import type { RecordStore } from "@/shared/sync";
 import type { LibraryItem } from "./libraryItem";
 import { listOwnItems } from "./librarySearch";
+import { getLibrarySearchTexts } from "./search/librarySearchTexts";
 import { memoizeByIdentity } from "./search/memoize";
 
 const PADDED_NUMBER_LENGTH = 8;
@@ -33,4 +34,9 @@ export function listOwnItemsByName(store: RecordStore, type: LibraryItem["type"]
   const items = sortedItemsByRecordList.get(recordList) ?? sortItemsByName(listOwnItems(store, type));
   sortedItemsByRecordList.set(recordList, items);
   return items;
+}
+
+/** Caches the search texts of `listOwnItemsByName`, which the first query would otherwise have to compute. */
+export function prepareItemFilter(store: RecordStore, type: LibraryItem["type"]): void {
+  getLibrarySearchTexts(listOwnItemsByName(store, type));
 }

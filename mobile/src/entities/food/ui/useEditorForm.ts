@@ -40,7 +40,7 @@ export function useEditorForm<Values, Fields>({
 }: EditorFormOptions<Values, Fields>): { form: EditorForm<Values, Fields>; values: Values; editorState: EditorState } {
   const { t } = useTranslation();
   const savedValuesRef = useRef(defaultValues);
-  const form = useAppForm({
+  const form: EditorForm<Values, Fields> = useAppForm({
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: schema },

@@ -1,7 +1,7 @@
 import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import type { LibraryItem } from "@/entities/food";
+import { prepareItemFilter, type LibraryItem } from "@/entities/food";
 import { FirstPullNotice } from "@/features/sync-status";
 import { useAccountSession } from "@/shared/context";
 import { IconButton, ListScreen, SearchField, SegmentedControl, space, TabHeader } from "@/shared/ui";
@@ -12,7 +12,7 @@ const ITEM_TYPES: readonly LibraryItem["type"][] = ["product", "recipe", "templa
 
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation();
-  const { createId } = useAccountSession();
+  const { store, createId } = useAccountSession();
   const [filter, setFilter] = useState<{ type: LibraryItem["type"]; query: string }>({ type: "product", query: "" });
   const listFilter = useDeferredValue(filter);
   const { type } = filter;
@@ -41,6 +41,7 @@ export function LibraryScreen(): ReactElement {
         <SearchField
           label={t(`library.${type}.search`)}
           value={filter.query}
+          onFocus={() => prepareItemFilter(store, type)}
           onChangeText={query => setFilter({ type, query })}
         />
         <FirstPullNotice />
