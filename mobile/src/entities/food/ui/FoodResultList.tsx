@@ -5,12 +5,13 @@ import { StyleSheet } from "react-native";
 import { useAccountSession } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
 import type { Amount } from "@/shared/lib/amount";
-import { AppButton, EmptyState, FoodRow, RowSeparator, space } from "@/shared/ui";
+import { AppButton, EmptyState, FoodRow, Notice, RowSeparator, space } from "@/shared/ui";
 import { describeLibraryItem } from "../model/itemDescriptions";
 import type { LibraryItem } from "../model/libraryItem";
+import type { SearchResult } from "../model/search/searchFoods";
 
 interface FoodResultListProps {
-  items: readonly LibraryItem[];
+  items: readonly SearchResult[];
   onSelect: (item: LibraryItem) => void;
   onCreateProduct: () => void;
   /** Returns the amount that a row describes, in place of the food's default. */
@@ -55,7 +56,12 @@ export function FoodResultList({
         />
       )}
       ItemSeparatorComponent={RowSeparator}
-      ListHeaderComponent={leadingRows}
+      ListHeaderComponent={
+        <>
+          {leadingRows}
+          {items[0]?.isPartialMatch && !leadingRows && <Notice tone="neutral" message={t("addEntry.similarFoods")} />}
+        </>
+      }
       ListFooterComponent={
         items.length > 0 || leadingRows ? (
           <AppButton variant="secondary" {...createAction} style={styles.createButton} />

@@ -6,7 +6,7 @@ import { useSelectedDate } from "@/entities/diary/ui";
 import { useProductCreation } from "@/entities/food/ui";
 import { useAccountSession, useToday } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
-import { AppButton, ListScreen, ScreenHeader, SearchField, space } from "@/shared/ui";
+import { AppButton, ListScreen, ScreenHeader, SearchField, space, useIsNarrowLayout } from "@/shared/ui";
 import { listKeptLines, listMealChoices, type DraftLine } from "../model/draftLines";
 import { createItemChoice } from "../model/foodChoice";
 import { useEntryQuery } from "../model/useEntryQuery";
@@ -24,6 +24,7 @@ export function AddEntryScreen({ mealParam }: { mealParam: string | undefined })
   const { store, clock } = useAccountSession();
   const { selectedDate } = useSelectedDate();
   const today = useToday();
+  const isNarrowLayout = useIsNarrowLayout();
   const [slot, setSlot] = useState<MealSlot>(() => ({
     date: selectedDate,
     meal: MEALS.find(meal => meal === mealParam) ?? getCurrentMealSlot(clock).meal,
@@ -108,6 +109,7 @@ export function AddEntryScreen({ mealParam }: { mealParam: string | undefined })
       <SearchField
         autoFocus
         label={t("addEntry.searchLabel")}
+        placeholder={t(isNarrowLayout ? "addEntry.searchFoods" : "addEntry.searchLabel")}
         value={text}
         onChangeText={changeText}
         enterKeyHint="done"

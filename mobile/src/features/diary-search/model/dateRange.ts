@@ -1,5 +1,7 @@
 import { DAYS_PER_WEEK, getWeekStart, shiftDate, shiftMonth, type CalendarDate } from "@/shared/lib/calendarDate";
 
+const CUSTOM_DAY_COUNT = 30;
+
 export const PERIODS = ["anyTime", "thisWeek", "thisMonth", "custom"] as const;
 export type Period = (typeof PERIODS)[number];
 
@@ -9,7 +11,7 @@ export interface DateRange {
   endDate: CalendarDate;
 }
 
-/** Returns the dates of `period`, or undefined for no limit. A custom period starts as the month up to `today`. */
+/** Returns the dates of `period`, or undefined for no limit. A custom period starts as the last 30 days. */
 export function getPeriodRange(period: Period, today: CalendarDate, firstWeekday: number): DateRange | undefined {
   switch (period) {
     case "anyTime":
@@ -23,7 +25,7 @@ export function getPeriodRange(period: Period, today: CalendarDate, firstWeekday
       return { startDate, endDate: shiftDate(shiftMonth(startDate, 1), -1) };
     }
     case "custom":
-      return { startDate: shiftMonth(today, -1), endDate: today };
+      return { startDate: shiftDate(today, 1 - CUSTOM_DAY_COUNT), endDate: today };
   }
 }
 

@@ -10,7 +10,19 @@ import { FirstPullNotice } from "@/features/sync-status";
 import { WaterCard } from "@/features/water-log";
 import { useRecords } from "@/shared/context";
 import { sumNutrients } from "@/shared/lib/nutrients";
-import { defineStyles, EmptyState, Icon, ListScreen, radius, RowSeparator, size, space, Touchable } from "@/shared/ui";
+import {
+  AppText,
+  defineStyles,
+  EmptyState,
+  Icon,
+  ListScreen,
+  Panel,
+  radius,
+  RowSeparator,
+  size,
+  space,
+  Touchable,
+} from "@/shared/ui";
 import type { DayRow } from "../model/dayRows";
 import { openAddEntry } from "../model/openAddEntry";
 import { useDayRows } from "../model/useDayRows";
@@ -27,11 +39,6 @@ export function TodayScreen(): ReactElement {
   const isEmptyDay = entries.length === 0;
   // Above suggestions, the empty state would hide them below the fold and move them when the first entry removes it.
   const hasLeadingEmptyState = rows.every(row => row.kind === "mealHeader");
-  const emptyStateProps = {
-    icon: "restaurant-outline",
-    title: t("today.emptyTitle"),
-    message: t("today.emptyMessage"),
-  } as const;
 
   return (
     <ListScreen hasTabBar header={<TodayHeader />}>
@@ -44,7 +51,14 @@ export function TodayScreen(): ReactElement {
         contentContainerStyle={styles.content}
         ListFooterComponent={
           <>
-            {isEmptyDay && !hasLeadingEmptyState && <EmptyState {...emptyStateProps} />}
+            {isEmptyDay && !hasLeadingEmptyState && (
+              <Panel style={styles.emptyNote}>
+                <AppText weight="semibold">{t("today.emptyTitle")}</AppText>
+                <AppText variant="small" color="textMuted">
+                  {t("today.emptyMessage")}
+                </AppText>
+              </Panel>
+            )}
             <HabitChecklist date={selectedDate} />
           </>
         }
@@ -55,7 +69,9 @@ export function TodayScreen(): ReactElement {
             <WaterCard date={selectedDate} />
             {hasLeadingEmptyState && (
               <EmptyState
-                {...emptyStateProps}
+                icon="restaurant-outline"
+                title={t("today.emptyTitle")}
+                message={t("today.emptyMessage")}
                 action={{ label: t("today.addFood"), icon: "add", onPress: openAddEntry }}
               />
             )}
@@ -92,6 +108,7 @@ function renderDayRow({ item: row }: ListRenderItemInfo<DayRow>): ReactElement {
 const useLocalStyles = defineStyles(colors => ({
   content: { paddingHorizontal: space.gutter, paddingBottom: size.addButton + 2 * space.gutter },
   summary: { gap: 10, paddingBottom: space.xs },
+  emptyNote: { marginVertical: space.sm, paddingVertical: space.md },
   addButton: {
     position: "absolute",
     end: space.gutter,
