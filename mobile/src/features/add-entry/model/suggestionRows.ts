@@ -1,5 +1,5 @@
 import { findUsualFoods, getFoodKey, listRecentEntries, type EntryHistory } from "@/entities/diary";
-import { hasDeletedItem, sortItemsByName } from "@/entities/food";
+import { hasDeletedItem, listOwnItemsByName } from "@/entities/food";
 import type { DiaryEntry, Meal, Template } from "@/shared/api";
 import type { RecordStore } from "@/shared/sync";
 import { createEntryChoice, createItemChoice, type FoodChoice } from "./foodChoice";
@@ -26,8 +26,8 @@ function listEntryChoices(entries: readonly DiaryEntry[], store: RecordStore): F
   return entries.filter(entry => !hasDeletedItem(entry, store)).map(entry => createEntryChoice(entry, store));
 }
 
-function listTemplateChoices(templates: readonly Template[]): FoodChoice[] {
-  return sortItemsByName(templates.map(record => ({ type: "template", record }))).map(item => createItemChoice(item));
+function listTemplateFoodKeys({ items }: Pick<Template, "items">): string[] {
+  return items.map(({ itemId, name = "" }) => getFoodKey({ itemId, nameSnapshot: name }));
 }
 
 /** Returns what Add Entry lists before typing. It reads only the products and recipes that `history` refers to. */
@@ -38,19 +38,22 @@ export function listSuggestionRows(store: RecordStore, history: EntryHistory, me
     .filter(entry => !usualKeys.has(getFoodKey(entry)))
     .slice(0, MAX_RECENT_FOOD_COUNT);
 
-  const templates = store.listRecords("template");
+  const templates = listOwnItemsByName(store, "template");
   // An entry does not record its template, so a template counts as eaten whenever all of its foods were.
-  const usualTemplates = templates.filter(({ items }) =>
-    usualFoods.isUsualCombination(items.map(({ itemId, name = "" }) => getFoodKey({ itemId, nameSnapshot: name }))),
+  const usualTemplates = templates.filter(
+    item => item.type === "template" && usualFoods.isUsualCombination(listTemplateFoodKeys(item.record)),
   );
   const otherTemplates = templates.filter(template => !usualTemplates.includes(template));
 
   return [
     ...listSectionRows("usual", [
       ...listEntryChoices(usualFoods.entries, store),
-      ...listTemplateChoices(usualTemplates),
+      ...usualTemplates.map(item => createItemChoice(item)),
     ]),
     ...listSectionRows("recent", listEntryChoices(recentEntries, store)),
-    ...listSectionRows("templates", listTemplateChoices(otherTemplates)),
+    ...listSectionRows(
+      "templates",
+      otherTemplates.map(item => createItemChoice(item)),
+    ),
   ];
 }
