@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAccountSession } from "@/shared/context";
@@ -35,16 +35,10 @@ export function FoodResultList({
   const { store } = useAccountSession();
   const formatter = useFormatter();
   const createAction = { label: t("food.createProduct"), icon: "add", onPress: onCreateProduct } as const;
-  const listRef = useRef<FlashListRef<LibraryItem>>(null);
-  const bestMatchId = items[0]?.record.id;
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [bestMatchId]);
-
   return (
     <FlashList
-      ref={listRef}
+      // New results start at the top, in a new list: FlashList throws if its data shrinks while a row is being measured.
+      key={`${items[0]?.record.id}:${items.length}`}
       data={items}
       keyExtractor={item => item.record.id}
       renderItem={({ item }) => (

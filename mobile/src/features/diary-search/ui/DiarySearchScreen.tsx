@@ -1,9 +1,8 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactElement } from "react";
+import { FlashList } from "@shopify/flash-list";
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import type { DiaryEntry } from "@/shared/api";
 import { useAccountSession } from "@/shared/context";
 import { AppText, closeScreen, EmptyState, IconButton, ListScreen, SearchField, space } from "@/shared/ui";
 import { createDiarySearch } from "../model/diarySearch";
@@ -15,17 +14,13 @@ const NO_FILTERS: FilterSelection = { meals: [], period: "anyTime", dateRange: u
 export function DiarySearchScreen(): ReactElement {
   const { t } = useTranslation();
   const { store } = useAccountSession();
-  const listRef = useRef<FlashListRef<DiaryEntry>>(null);
   const [text, setText] = useState("");
   const [selection, setSelection] = useState(NO_FILTERS);
   const query = useDeferredValue(text.trim());
   const search = useMemo(() => createDiarySearch(store, { query, ...selection }), [store, query, selection]);
   const { entries, isComplete } = useStore(search.results);
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-    return search.startScanning();
-  }, [search]);
+  useEffect(() => search.startScanning(), [search]);
 
   function renderFooter(): ReactElement | null {
     if (!isComplete) {
@@ -77,7 +72,8 @@ export function DiarySearchScreen(): ReactElement {
     >
       <SearchFilters selection={selection} onChange={setSelection} />
       <FlashList
-        ref={listRef}
+        // Each search starts at the top of a new list.
+        key={JSON.stringify([query, selection])}
         data={entries}
         keyExtractor={entry => entry.id}
         renderItem={({ item, index }) => (
