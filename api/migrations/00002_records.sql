@@ -20,7 +20,8 @@ CREATE TEMPORARY TABLE record_columns (
     id text COLLATE "C" NOT NULL CHECK (char_length(id) BETWEEN 1 AND 128),
     PRIMARY KEY (owner_id, id)
 ) ON COMMIT DROP;
-CREATE INDEX ON record_columns (owner_id, version);
+-- The predicate holds for every row. It keeps the planner from using this index for a lookup by owner_id and id.
+CREATE INDEX ON record_columns (owner_id, version) WHERE version IS NOT NULL;
 
 CREATE TABLE preferences (
     LIKE record_columns INCLUDING ALL,

@@ -20,6 +20,12 @@ import (
 // PublicURL is the PUBLIC_URL of NewVariables. No request is sent to it.
 const PublicURL = "https://dayplate.test"
 
+// The addresses of the services in compose.yaml.
+const (
+	defaultDatabaseURL = "postgres://postgres:postgres@localhost:5432/dayplate"
+	defaultRedisURL    = "redis://localhost:6379"
+)
+
 // Variables maps the server's environment variables to their values.
 type Variables map[string]string
 
@@ -52,13 +58,13 @@ type Storage struct {
 
 // CreateStorage creates an empty database. It returns an error that names the variable if a service is unreachable.
 func CreateStorage(ctx context.Context) (*Storage, error) {
-	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://postgres:postgres@localhost:5432/dayplate"))
+	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
 	if err != nil {
 		return nil, errors.New("DATABASE_URL is not a URL")
 	}
 	storage := &Storage{
 		Name:     "dayplate_test_" + strings.ToLower(rand.Text()),
-		RedisURL: cmp.Or(os.Getenv("REDIS_URL"), "redis://localhost:6379"),
+		RedisURL: cmp.Or(os.Getenv("REDIS_URL"), defaultRedisURL),
 	}
 	databaseURL.Path = "/postgres"
 	storage.maintenanceURL = databaseURL.String()

@@ -59,7 +59,8 @@ type ServerProcess struct {
 // BuildServerProcess compiles the server into outputDirectory and selects its port. A nil logOutput discards the log.
 func BuildServerProcess(outputDirectory string, variables Variables, logOutput io.Writer) (*ServerProcess, error) {
 	executable := filepath.Join(outputDirectory, "server")
-	if output, err := exec.Command("go", "build", "-o", executable, "dayplate/api/cmd/server").CombinedOutput(); err != nil {
+	output, err := exec.Command("go", "build", "-o", executable, "dayplate/api/cmd/server").CombinedOutput()
+	if err != nil {
 		return nil, fmt.Errorf("build server: %w\n%s", err, output)
 	}
 	port, err := FindFreePort()
@@ -81,11 +82,11 @@ func (p *ServerProcess) Start() error {
 	if err := p.command.Start(); err != nil {
 		return err
 	}
-	if err := RetryUntilSuccess(func() error { return p.Client.CallAPI(http.MethodGet, "/readyz", nil, nil) }); err != nil {
+	err := RetryUntilSuccess(func() error { return p.Client.CallAPI(http.MethodGet, "/readyz", nil, nil) })
+	if err != nil {
 		p.Kill()
-		return err
 	}
-	return nil
+	return err
 }
 
 // PID returns the id of the running process.

@@ -12,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -38,7 +39,7 @@ func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*gor
 	if config.ConnectTimeout == 0 {
 		config.ConnectTimeout = defaultConnectTimeout
 	}
-	pool := stdlib.OpenDB(*config)
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerUUIDCodec))
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxLifetime(maxConnectionLifetime)
 	if err := applyMigrations(ctx, pool); err != nil {
@@ -62,6 +63,12 @@ func Close(db *gorm.DB) error {
 		return err
 	}
 	return pool.Close()
+}
+
+// registerUUIDCodec makes pgx send a uuid.UUID in binary, instead of formatting and parsing it for every parameter.
+func registerUUIDCodec(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
+	return nil
 }
 
 func applyMigrations(ctx context.Context, pool *sql.DB) error {

@@ -10,7 +10,11 @@ import (
 	"dayplate/api/internal/openapi"
 )
 
-const maxPageBytes = 4 << 20
+const (
+	maxPageBytes = 4 << 20
+	// maxVersionsPerPage bounds the rows that PostgreSQL sorts for one page, whichever plan it selects.
+	maxVersionsPerPage = 4 * maxRecordsPerPage
+)
 
 // recordVersion is a row of the record_versions view.
 type recordVersion struct {
@@ -30,29 +34,29 @@ func (s *Store) readPage(
 	if err != nil {
 		return openapi.PullResponse{}, fmt.Errorf("get head cursor: %w", err)
 	}
-	versions := versionRange{last: head.Version}
+	var versions versionRange
 	if since != nil {
 		if versions.after, err = parseCursorVersion(*since, head); err != nil {
 			return openapi.PullResponse{}, err
 		}
 	}
-	if versions.after == versions.last {
+	if versions.after == head.Version {
 		return openapi.PullResponse{Changes: []openapi.Change{}, Cursor: head.String()}, nil
 	}
 
+	versions.last = min(head.Version, versions.after+maxVersionsPerPage)
 	db := s.db.WithContext(ctx)
 	var candidates []recordVersion
 	if err := versions.filterRows(db, ownerID).Order("version").Limit(limit + 1).Find(&candidates).Error; err != nil {
 		return openapi.PullResponse{}, fmt.Errorf("list record versions: %w", err)
 	}
 	page := truncatePage(candidates, limit)
-	hasMore := len(page) < len(candidates)
-	if hasMore {
+	if len(page) < len(candidates) {
 		versions.last = page[len(page)-1].Version
 	}
 	changes, err := loadChanges(db, ownerID, versions, page)
 	cursor := Cursor{Epoch: head.Epoch, Version: versions.last}
-	return openapi.PullResponse{Changes: changes, Cursor: cursor.String(), HasMore: hasMore}, err
+	return openapi.PullResponse{Changes: changes, Cursor: cursor.String(), HasMore: cursor != head}, err
 }
 
 // truncatePage returns the prefix of candidates that ends at limit records or with the one that reaches maxPageBytes.

@@ -58,8 +58,14 @@ func (typedTable[R]) decodeRecord(value any) (openapi.Record, error) {
 	return openapi.Decode[R](value)
 }
 
+// findByIDs forces one primary key lookup per id. For `id IN (...)` the planner assumes an account of average size
+// and scans all of the owner's rows.
 func (t typedTable[R]) findByIDs(db *gorm.DB, ownerID uuid.UUID, ids []string) ([]anyRow, error) {
-	return t.findRows(db.Table(t.name).Where("owner_id = ? AND id IN ?", ownerID, ids))
+	const query = `SELECT stored.* FROM unnest(?) AS pushed (id),
+		LATERAL (SELECT * FROM ? WHERE owner_id = ? AND id = pushed.id LIMIT 1) AS stored`
+	// With one parameter per id, PostgreSQL knows the array's length and can cache the plan.
+	idArray := clause.Expr{SQL: "ARRAY[?]::text[]", Vars: []any{ids}, WithoutParentheses: true}
+	return t.findRows(db.Raw(query, idArray, clause.Table{Name: t.name}, ownerID))
 }
 
 func (t typedTable[R]) findByVersions(db *gorm.DB, ownerID uuid.UUID, versions versionRange) ([]anyRow, error) {

@@ -37,7 +37,8 @@ func TestVersion1DumpOpensThroughMigrations(t *testing.T) {
 
 	require.Equal(t, expected.User, user.User)
 	require.Equal(t, expected.Pull, pullChanges(t, user, ""))
-	require.Equal(t, expected.SharedItem, decodeBody[object](t, http.StatusOK, sendGet(t, user, "/shares/"+expected.ShareCode)))
+	shareResponse := sendGet(t, user, "/shares/"+expected.ShareCode)
+	require.Equal(t, expected.SharedItem, decodeBody[object](t, http.StatusOK, shareResponse))
 	entry := apitest.NewDiaryEntry()
 	require.NoError(t, user.PushChanges(entry))
 	requireEqualJSON(t, []apitest.Change{entry}, pullChanges(t, user, expected.Pull.Cursor).Changes)

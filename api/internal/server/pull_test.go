@@ -56,6 +56,22 @@ func TestPullPageHoldsAtMost2000Records(t *testing.T) {
 	require.Len(t, pullChanges(t, user, page.Cursor).Changes, 1)
 }
 
+func TestPullContinuesAcrossVersionsWithoutRecords(t *testing.T) {
+	t.Parallel()
+	user := signUp(t, sharedServer)
+	entry := apitest.NewWaterEntry()
+	for index := range 17 {
+		entry = entry.WithFields(object{"updatedAt": fmt.Sprintf("2026-05-02T08:00:00.%03dZ", index)})
+		// The rejected changes use up versions too.
+		pushChanges(t, user, append(make([]any, 499), entry)...)
+	}
+
+	merged, err := user.PullChanges("")
+
+	require.NoError(t, err)
+	requireEqualJSON(t, []apitest.Change{entry}, merged.Changes)
+}
+
 func TestPullPageHoldsAbout4MiB(t *testing.T) {
 	t.Parallel()
 	user := signUp(t, sharedServer)

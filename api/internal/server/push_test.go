@@ -42,9 +42,13 @@ func TestBoundaryValuesRoundTrip(t *testing.T) {
 			"portion": object{"label": "⅓ cup", "quantity": 1.0 / 3e7},
 		}),
 		apitest.NewWaterEntry().WithFields(object{"date": "9999-12-31", "updatedAt": "9999-12-31T23:59:59.990Z"}),
-		apitest.NewHabit().WithFields(object{"createdAt": "0001-01-01T00:00:00.000Z", "updatedAt": "0000-01-01T00:00:00.000Z"}),
+		apitest.NewHabit().WithFields(object{
+			"createdAt": "0001-01-01T00:00:00.000Z", "updatedAt": "0000-01-01T00:00:00.000Z",
+		}),
 		apitest.NewHabitCheck(apitest.NewHabit(), "0001-01-01"),
-		apitest.NewRecipe(apitest.NewProduct()).WithFields(object{"notes": strings.Repeat("é", 10000), "ingredients": []object{}}),
+		apitest.NewRecipe(apitest.NewProduct()).WithFields(object{
+			"notes": strings.Repeat("é", 10000), "ingredients": []object{},
+		}),
 	}
 
 	require.NoError(t, user.PushChanges(changes...))

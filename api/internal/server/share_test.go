@@ -26,7 +26,9 @@ func TestRecipientReadsSnapshotByCodeInAnyCase(t *testing.T) {
 	response := sendGet(t, signUp(t, sharedServer), "/shares/"+strings.ToLower(link.Code))
 
 	require.Equal(t, apitest.PublicURL+"/share/"+link.Code, link.URL)
-	expected := object{"itemType": "template", "snapshot": request["snapshot"], "isOwner": false, "expiresAt": link.ExpiresAt}
+	expected := object{
+		"itemType": "template", "snapshot": request["snapshot"], "isOwner": false, "expiresAt": link.ExpiresAt,
+	}
 	requireEqualJSON(t, expected, decodeBody[object](t, http.StatusOK, response))
 }
 
@@ -200,6 +202,8 @@ func TestAssociationFilesNameConfiguredApps(t *testing.T) {
 		string(sendGet(t, client, "/.well-known/apple-app-site-association").Body))
 	require.JSONEq(t, `[{
 		"relation": ["delegate_permission/common.handle_all_urls"],
-		"target": {"namespace": "android_app", "package_name": "app.dayplate", "sha256_cert_fingerprints": ["`+fingerprint+`"]}
+		"target": {
+			"namespace": "android_app", "package_name": "app.dayplate", "sha256_cert_fingerprints": ["`+fingerprint+`"]
+		}
 	}]`, string(sendGet(t, client, "/.well-known/assetlinks.json").Body))
 }

@@ -320,30 +320,30 @@ CREATE TABLE public.users (
     sync_version bigint DEFAULT 0 NOT NULL,
     CONSTRAINT users_email_check CHECK ((char_length(email) <= 254))
 );
-INSERT INTO public.deleted_accounts VALUES ('38486174-0bab-479d-8af7-8546270b6a3d', '2026-07-31 12:00:00+00');
-INSERT INTO public.diary_entries VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 6, '2026-05-02 08:00:00+00', 374, false, 'c82d3f2c-ef0f-45d3-9d61-dc0e26ef32fb', '2026-05-02', 'lunch', 'product', 'ref:apple-raw', 'Apple, raw', 182, '{"label": "medium", "quantity": 1}', 94.64, 0.546, 0.364, 25.48, '2026-05-02 08:00:00+00', 'import');
-INSERT INTO public.diary_entries VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 11, '2026-05-02 08:00:00+00', 276, false, '6a10814a-e0d9-4441-97fd-5cfea18e6da1', '2026-05-02', 'lunch', 'manual', NULL, 'Apple, raw', NULL, NULL, 94.64, 0.546, 0.364, 25.48, '2026-05-02 08:00:00+00', NULL);
-INSERT INTO public.goals VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 2, '2026-05-02 08:00:00+00', 139, false, '2026-05-02', 2100, 120, 70, 240, 2000);
-INSERT INTO public.goose_db_version VALUES (1, 0, true, '2027-01-09 13:38:27.286117');
-INSERT INTO public.goose_db_version VALUES (2, 1, true, '2027-01-09 13:38:27.306131');
-INSERT INTO public.goose_db_version VALUES (3, 2, true, '2027-01-09 13:38:27.384124');
-INSERT INTO public.goose_db_version VALUES (4, 3, true, '2027-01-09 13:38:27.563834');
-INSERT INTO public.habit_checks VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 9, '2026-05-02 08:00:00+00', 192, false, 'f69f7d94-7097-4803-863b-c843d4994450:2026-05-02', 'f69f7d94-7097-4803-863b-c843d4994450', '2026-05-02', true);
-INSERT INTO public.habits VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 8, '2026-05-02 08:00:00+00', 276, false, 'f69f7d94-7097-4803-863b-c843d4994450', 'Stretch', '[5, 0, 3]', '[{"endDate": "2026-04-30", "weekdays": [1]}]', '18:00', true, '2026-05-02 07:59:59.999+00');
-INSERT INTO public.login_throttles VALUES ('\x8822132b63f04998873471f940f1d6bde31d258e9ef14441acc8af27894b9ac8', 1, '2026-05-02 12:15:00+00');
-INSERT INTO public.password_resets VALUES ('a62154b9-72c8-4cb4-ba87-5a7c15b96b08', '5a3367b5-4f75-48f4-9249-f0fae9b8613e', '\xd0c78fe981f165bdf25fcc00f13a49568ffd35f89e2231ee18fa04e1d0fd8631', 5, '2026-05-02 12:00:00+00', '2026-05-02 12:15:00+00');
-INSERT INTO public.preferences VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 1, '2026-05-02 08:00:00+00', 202, false, 'preferences', 'imperial', true, '{"endTime": "21:00", "startTime": "09:00", "intervalMinutes": 120}');
-INSERT INTO public.products VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 3, '2026-05-02 08:00:00+00', 298, false, '61d7de8a-9564-415d-857c-f2c15a94de6a', 'Crème fraîche', 'Dairy', 292, 2.4, 30, 2.9, 30, 'user', 'creme-fraiche', '[{"grams": 14.5, "label": "tbsp"}]');
-INSERT INTO public.recipes VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 4, '2026-05-02 08:00:00+00', 292, false, 'f133fa83-8a06-4993-a13b-8d38770dee85', 'Pancakes', 4, 'Rest the batter.
-Fry.', 610.5, 'user', '[{"id": "1", "grams": 200, "productId": "61d7de8a-9564-415d-857c-f2c15a94de6a"}]');
-INSERT INTO public.sessions VALUES ('9b35375a-eef9-4579-9454-4b8649a32803', '5a3367b5-4f75-48f4-9249-f0fae9b8613e', '2026-07-31 12:00:00+00');
-INSERT INTO public.shares VALUES ('UAA5C7HZ43', '5a3367b5-4f75-48f4-9249-f0fae9b8613e', 'product', 'Crème fraîche', NULL, true, 0, '2026-05-02 12:00:00+00', '2026-06-01 12:00:00+00');
-INSERT INTO public.shares VALUES ('NRVSVAS5UN', '5a3367b5-4f75-48f4-9249-f0fae9b8613e', 'template', 'Sunday breakfast', '{"itemId": "9984d667-8928-4367-89ef-a96011557b06", "recipes": [{"id": "9ad482cf-9bb3-4c23-817a-3f90ec3c5113", "name": "Pancakes", "notes": "Rest the batter.\nFry.", "source": "user", "deleted": false, "servings": 4, "updatedAt": "2026-05-02T08:00:00.000Z", "ingredients": [{"id": "1", "grams": 200, "productId": "20cd6d2c-969c-478f-90d8-f8732684d1d2"}], "cookedWeightG": 610.5}], "products": [{"id": "20cd6d2c-969c-478f-90d8-f8732684d1d2", "name": "Crème fraîche", "brand": "Dairy", "fat100": 30, "source": "user", "deleted": true, "kcal100": 292, "refCode": "creme-fraiche", "carbs100": 2.9, "portions": [{"grams": 14.5, "label": "tbsp"}], "servingG": 30, "updatedAt": "2026-05-02T08:00:00.000Z", "protein100": 2.4}], "templates": [{"id": "9984d667-8928-4367-89ef-a96011557b06", "name": "Sunday breakfast", "items": [{"id": "1", "grams": 30, "itemId": "20cd6d2c-969c-478f-90d8-f8732684d1d2", "itemType": "product"}, {"id": "2", "itemId": "9ad482cf-9bb3-4c23-817a-3f90ec3c5113", "itemType": "recipe", "servings": 1.5}, {"id": "3", "fat": 0, "kcal": 5, "name": "Coffee", "carbs": 0.5, "protein": 0, "itemType": "manual"}], "source": "shared", "deleted": false, "updatedAt": "2026-05-02T08:00:00.000Z"}]}', false, 1, '2026-05-02 12:00:00+00', '2026-06-01 12:00:00+00');
-INSERT INTO public.sync_epoch VALUES (true, 'f65556c1-2333-4bd6-9f8e-3c68e2b83961');
-INSERT INTO public.templates VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 5, '2026-05-02 08:00:00+00', 427, false, '285abb58-3927-4c2b-bec6-7ac7862e976a', 'Sunday breakfast', 'shared', '[{"id": "1", "grams": 30, "itemId": "61d7de8a-9564-415d-857c-f2c15a94de6a", "itemType": "product"}, {"id": "2", "itemId": "f133fa83-8a06-4993-a13b-8d38770dee85", "itemType": "recipe", "servings": 1.5}, {"id": "3", "fat": 0, "kcal": 5, "name": "Coffee", "carbs": 0.5, "protein": 0, "itemType": "manual"}]');
-INSERT INTO public.users VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 'ltxsyfwo4okyecogb2vxqjydfj@example.test', '$2a$04$dUJoJVQQnUTXNlHRjY9zV.urCg8iKxVnVjjwvVOSTatMghEit9LIK', '2026-05-02 12:00:00+00', 11);
-INSERT INTO public.water_entries VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 7, '2026-05-02 08:00:00+00', 167, false, 'fe02e03d-77c0-4bf2-a35d-ec2a53940aba', '2026-05-02', 250, '2026-05-02 08:00:00+00');
-INSERT INTO public.water_entries VALUES ('5a3367b5-4f75-48f4-9249-f0fae9b8613e', 10, '2026-05-02 08:00:00+00', 166, true, '42baae2c-dfd3-4db8-8c37-468530c5f976', '2026-05-02', 250, '2026-05-02 08:00:00+00');
+INSERT INTO public.deleted_accounts VALUES ('56f0dcb1-f404-4398-b929-d8afd68513e0', '2026-07-31 12:00:00+00');
+INSERT INTO public.diary_entries VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 6, '2026-05-02 08:00:00+00', 374, false, 'aaac902c-cda5-4038-8dda-c717cf9d856d', '2026-05-02', 'lunch', 'product', 'ref:apple-raw', 'Apple, raw', 182, '{"label": "medium", "quantity": 1}', 94.64, 0.546, 0.364, 25.48, '2026-05-02 08:00:00+00', 'import');
+INSERT INTO public.diary_entries VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 11, '2026-05-02 08:00:00+00', 276, false, 'bfac9d0d-8d2b-4091-96ab-ed2b702fb216', '2026-05-02', 'lunch', 'manual', NULL, 'Apple, raw', NULL, NULL, 94.64, 0.546, 0.364, 25.48, '2026-05-02 08:00:00+00', NULL);
+INSERT INTO public.goals VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 2, '2026-05-02 08:00:00+00', 139, false, '2026-05-02', 2100, 120, 70, 240, 2000);
+INSERT INTO public.goose_db_version VALUES (1, 0, true, '2027-01-09 13:46:16.963865');
+INSERT INTO public.goose_db_version VALUES (2, 1, true, '2027-01-09 13:46:16.986273');
+INSERT INTO public.goose_db_version VALUES (3, 2, true, '2027-01-09 13:46:17.060253');
+INSERT INTO public.goose_db_version VALUES (4, 3, true, '2027-01-09 13:46:17.278394');
+INSERT INTO public.habit_checks VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 9, '2026-05-02 08:00:00+00', 192, false, '2120046a-ecf3-440f-82ff-d98f3e42586d:2026-05-02', '2120046a-ecf3-440f-82ff-d98f3e42586d', '2026-05-02', true);
+INSERT INTO public.habits VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 8, '2026-05-02 08:00:00+00', 276, false, '2120046a-ecf3-440f-82ff-d98f3e42586d', 'Stretch', '[5, 0, 3]', '[{"endDate": "2026-04-30", "weekdays": [1]}]', '18:00', true, '2026-05-02 07:59:59.999+00');
+INSERT INTO public.login_throttles VALUES ('\x2da5a094765e9fb48b73e4bbb46448a4f2ac20bfd71192fadb109a336368670a', 1, '2026-05-02 12:15:00+00');
+INSERT INTO public.password_resets VALUES ('87e660f3-99b7-455f-8b7d-033edb6745c1', 'c61824eb-110d-4fa4-8d8d-f7aa918af622', '\xcc735ff09c21c1a249aba56db9165493b150e1adc92c0c5c0fe8b5e67e156998', 5, '2026-05-02 12:00:00+00', '2026-05-02 12:15:00+00');
+INSERT INTO public.preferences VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 1, '2026-05-02 08:00:00+00', 202, false, 'preferences', 'imperial', true, '{"endTime": "21:00", "startTime": "09:00", "intervalMinutes": 120}');
+INSERT INTO public.products VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 3, '2026-05-02 08:00:00+00', 298, false, '5ea239d8-bb73-4634-9865-e4b01f39e90c', 'Crème fraîche', 'Dairy', 292, 2.4, 30, 2.9, 30, 'user', 'creme-fraiche', '[{"grams": 14.5, "label": "tbsp"}]');
+INSERT INTO public.recipes VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 4, '2026-05-02 08:00:00+00', 292, false, 'ef9ce3e5-a749-4b7b-b8f7-41aa1d2bf650', 'Pancakes', 4, 'Rest the batter.
+Fry.', 610.5, 'user', '[{"id": "1", "grams": 200, "productId": "5ea239d8-bb73-4634-9865-e4b01f39e90c"}]');
+INSERT INTO public.sessions VALUES ('dd97823a-1fb9-43d4-afe6-542de2f6ce48', 'c61824eb-110d-4fa4-8d8d-f7aa918af622', '2026-07-31 12:00:00+00');
+INSERT INTO public.shares VALUES ('NH3M7767VU', 'c61824eb-110d-4fa4-8d8d-f7aa918af622', 'product', 'Crème fraîche', NULL, true, 0, '2026-05-02 12:00:00+00', '2026-06-01 12:00:00+00');
+INSERT INTO public.shares VALUES ('WQR4FXDIOS', 'c61824eb-110d-4fa4-8d8d-f7aa918af622', 'template', 'Sunday breakfast', '{"itemId": "f869adfd-7dca-47b1-903c-880a25df15c3", "recipes": [{"id": "c2dffddf-4ac8-4213-91ed-bc56343b481f", "name": "Pancakes", "notes": "Rest the batter.\nFry.", "source": "user", "deleted": false, "servings": 4, "updatedAt": "2026-05-02T08:00:00.000Z", "ingredients": [{"id": "1", "grams": 200, "productId": "ddfb12b4-b763-4cdd-ac00-3f3afd5a29a0"}], "cookedWeightG": 610.5}], "products": [{"id": "ddfb12b4-b763-4cdd-ac00-3f3afd5a29a0", "name": "Crème fraîche", "brand": "Dairy", "fat100": 30, "source": "user", "deleted": true, "kcal100": 292, "refCode": "creme-fraiche", "carbs100": 2.9, "portions": [{"grams": 14.5, "label": "tbsp"}], "servingG": 30, "updatedAt": "2026-05-02T08:00:00.000Z", "protein100": 2.4}], "templates": [{"id": "f869adfd-7dca-47b1-903c-880a25df15c3", "name": "Sunday breakfast", "items": [{"id": "1", "grams": 30, "itemId": "ddfb12b4-b763-4cdd-ac00-3f3afd5a29a0", "itemType": "product"}, {"id": "2", "itemId": "c2dffddf-4ac8-4213-91ed-bc56343b481f", "itemType": "recipe", "servings": 1.5}, {"id": "3", "fat": 0, "kcal": 5, "name": "Coffee", "carbs": 0.5, "protein": 0, "itemType": "manual"}], "source": "shared", "deleted": false, "updatedAt": "2026-05-02T08:00:00.000Z"}]}', false, 1, '2026-05-02 12:00:00+00', '2026-06-01 12:00:00+00');
+INSERT INTO public.sync_epoch VALUES (true, '218b41d4-4e00-44c0-9173-94a40bfe3288');
+INSERT INTO public.templates VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 5, '2026-05-02 08:00:00+00', 427, false, '05f41e19-b3a8-46a2-9f5f-ee26432725c9', 'Sunday breakfast', 'shared', '[{"id": "1", "grams": 30, "itemId": "5ea239d8-bb73-4634-9865-e4b01f39e90c", "itemType": "product"}, {"id": "2", "itemId": "ef9ce3e5-a749-4b7b-b8f7-41aa1d2bf650", "itemType": "recipe", "servings": 1.5}, {"id": "3", "fat": 0, "kcal": 5, "name": "Coffee", "carbs": 0.5, "protein": 0, "itemType": "manual"}]');
+INSERT INTO public.users VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 'wyt3raqlk5cf7y7mc7ceefbrjd@example.test', '$2a$04$kHYatC7FiYKoG2FcJW8vYuQfE9AEPom8da1Md49tfkRjXfI74yiuG', '2026-05-02 12:00:00+00', 11);
+INSERT INTO public.water_entries VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 7, '2026-05-02 08:00:00+00', 167, false, '9996bf1d-dd91-498f-b1f1-10b49ae53573', '2026-05-02', 250, '2026-05-02 08:00:00+00');
+INSERT INTO public.water_entries VALUES ('c61824eb-110d-4fa4-8d8d-f7aa918af622', 10, '2026-05-02 08:00:00+00', 166, true, 'adf09342-f4d3-4448-bb7c-8596e94743f3', '2026-05-02', 250, '2026-05-02 08:00:00+00');
 SELECT pg_catalog.setval('public.goose_db_version_id_seq', 4, true);
 ALTER TABLE ONLY public.deleted_accounts
     ADD CONSTRAINT deleted_accounts_pkey PRIMARY KEY (user_id);
@@ -381,20 +381,20 @@ ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_pkey PRIMARY KEY (id);
 ALTER TABLE ONLY public.water_entries
     ADD CONSTRAINT water_entries_pkey PRIMARY KEY (owner_id, id);
-CREATE INDEX diary_entries_owner_id_version_idx ON public.diary_entries USING btree (owner_id, version);
-CREATE INDEX goals_owner_id_version_idx ON public.goals USING btree (owner_id, version);
-CREATE INDEX habit_checks_owner_id_version_idx ON public.habit_checks USING btree (owner_id, version);
-CREATE INDEX habits_owner_id_version_idx ON public.habits USING btree (owner_id, version);
+CREATE INDEX diary_entries_owner_id_version_idx ON public.diary_entries USING btree (owner_id, version) WHERE (version IS NOT NULL);
+CREATE INDEX goals_owner_id_version_idx ON public.goals USING btree (owner_id, version) WHERE (version IS NOT NULL);
+CREATE INDEX habit_checks_owner_id_version_idx ON public.habit_checks USING btree (owner_id, version) WHERE (version IS NOT NULL);
+CREATE INDEX habits_owner_id_version_idx ON public.habits USING btree (owner_id, version) WHERE (version IS NOT NULL);
 CREATE INDEX password_resets_user_id_idx ON public.password_resets USING btree (user_id);
-CREATE INDEX preferences_owner_id_version_idx ON public.preferences USING btree (owner_id, version);
-CREATE INDEX products_owner_id_version_idx ON public.products USING btree (owner_id, version);
-CREATE INDEX recipes_owner_id_version_idx ON public.recipes USING btree (owner_id, version);
+CREATE INDEX preferences_owner_id_version_idx ON public.preferences USING btree (owner_id, version) WHERE (version IS NOT NULL);
+CREATE INDEX products_owner_id_version_idx ON public.products USING btree (owner_id, version) WHERE (version IS NOT NULL);
+CREATE INDEX recipes_owner_id_version_idx ON public.recipes USING btree (owner_id, version) WHERE (version IS NOT NULL);
 CREATE INDEX sessions_expires_at_idx ON public.sessions USING btree (expires_at);
 CREATE INDEX sessions_user_id_idx ON public.sessions USING btree (user_id);
 CREATE INDEX shares_expires_at_idx ON public.shares USING btree (expires_at);
 CREATE INDEX shares_owner_id_idx ON public.shares USING btree (owner_id);
-CREATE INDEX templates_owner_id_version_idx ON public.templates USING btree (owner_id, version);
-CREATE INDEX water_entries_owner_id_version_idx ON public.water_entries USING btree (owner_id, version);
+CREATE INDEX templates_owner_id_version_idx ON public.templates USING btree (owner_id, version) WHERE (version IS NOT NULL);
+CREATE INDEX water_entries_owner_id_version_idx ON public.water_entries USING btree (owner_id, version) WHERE (version IS NOT NULL);
 ALTER TABLE ONLY public.diary_entries
     ADD CONSTRAINT diary_entries_owner_id_fkey FOREIGN KEY (owner_id) REFERENCES public.users(id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.goals
