@@ -5,7 +5,7 @@ import { formatTimestamp } from "@/shared/lib/localTime";
 import type { RecordStore } from "@/shared/sync";
 import { CHECKABLE_DAY_COUNT, getDayStatus } from "./checks";
 
-/** The part of a streak that lies before the checkable days. Only a pull or an import can change it. */
+/** The part of a streak that lies before the checkable days. No tap can change it, so it is cached in memory. */
 interface OlderStreak {
   habit: Habit;
   endDate: CalendarDate;

@@ -7,7 +7,7 @@ import { isReminderOpen, planReminders } from "./planReminders";
 /** Android's limit. That of iOS is 64. */
 const MAX_PENDING_COUNT = 50;
 
-/** The scheduler rejects a past time, so a reminder has to outlast the native calls that precede its own. */
+/** The scheduler rejects a past time, and the native calls of one batch take time. */
 export const MIN_LEAD_TIME_MS = 5000;
 
 /** Android delivers an inexact alarm late. A pending reminder older than this is treated as lost. */

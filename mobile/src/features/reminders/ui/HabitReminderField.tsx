@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import type { TimeOfDay } from "@/shared/lib/localTime";
-import { RowGroup, SectionLabel, space } from "@/shared/ui";
 import { PermissionNotice } from "./PermissionNotice";
 import { ReminderSwitchRow, TimeRow } from "./reminderRows";
+import { ReminderSection } from "./ReminderSection";
 import { useNotificationPermission } from "./useNotificationPermission";
 
 const DEFAULT_TIME = "09:00";
@@ -20,9 +19,8 @@ export function HabitReminderField({ time, onChange }: HabitReminderFieldProps):
   const { isDenied } = useNotificationPermission();
   const [initialTime] = useState(time ?? DEFAULT_TIME);
   return (
-    <View style={styles.field}>
-      <SectionLabel icon="notifications-outline" title={t("reminders.reminder")} />
-      <RowGroup>
+    <>
+      <ReminderSection icon="notifications-outline" title={t("reminders.reminder")}>
         <ReminderSwitchRow
           label={t("reminders.remindMe")}
           isOn={time !== undefined}
@@ -33,12 +31,8 @@ export function HabitReminderField({ time, onChange }: HabitReminderFieldProps):
         {time !== undefined && (
           <TimeRow label={t("reminders.time")} value={time} isDisabled={isDenied} onChange={onChange} />
         )}
-      </RowGroup>
+      </ReminderSection>
       <PermissionNotice />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { gap: space.sm, paddingTop: space.sm },
-});

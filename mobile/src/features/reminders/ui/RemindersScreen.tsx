@@ -5,9 +5,9 @@ import { describeWeekdays, listActiveHabits } from "@/entities/habit";
 import { openHabitEditor } from "@/entities/habit/ui";
 import { useRecords } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
-import { AppText, MenuRow, RowGroup, ScreenHeader, ScrollScreen, SectionLabel } from "@/shared/ui";
+import { AppText, MenuRow, ScreenHeader, ScrollScreen } from "@/shared/ui";
 import { PermissionNotice } from "./PermissionNotice";
-import { RowNote } from "./reminderRows";
+import { ReminderSection } from "./ReminderSection";
 import { WaterReminderSection } from "./WaterReminderSection";
 
 export function RemindersScreen(): ReactElement {
@@ -18,8 +18,7 @@ export function RemindersScreen(): ReactElement {
     <ScrollScreen header={<ScreenHeader dismissal="back" title={t("reminders.title")} />}>
       <PermissionNotice />
       <WaterReminderSection />
-      <SectionLabel icon="checkmark-circle-outline" title={t("habits.title")} />
-      <RowGroup>
+      <ReminderSection icon="checkmark-circle-outline" title={t("habits.title")} note={t("reminders.habitNote")}>
         {habits.map(({ id, name, weekdays, reminderTime }) => (
           <MenuRow
             key={id}
@@ -37,8 +36,7 @@ export function RemindersScreen(): ReactElement {
         {habits.length === 0 && (
           <MenuRow icon="add" iconColor="accent" label={t("habits.add")} onPress={openHabitEditor} />
         )}
-      </RowGroup>
-      <RowNote text={t("reminders.habitNote")} />
+      </ReminderSection>
     </ScrollScreen>
   );
 }

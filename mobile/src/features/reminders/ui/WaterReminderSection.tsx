@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { getPreferences, savePreferences } from "@/entities/account";
 import { useAccountSession, useRecords, useSyncStatus } from "@/shared/context";
 import { i18n } from "@/shared/i18n";
-import { attemptWrite, MenuRow, Notice, RowGroup, SectionLabel, useSheets } from "@/shared/ui";
+import { attemptWrite, MenuRow, Notice, useSheets } from "@/shared/ui";
 import { DEFAULT_WATER_SCHEDULE, listWaterTimes, type WaterSchedule } from "../model/waterSchedule";
-import { ReminderSwitchRow, RowNote, TimeRow } from "./reminderRows";
+import { ReminderSwitchRow, TimeRow } from "./reminderRows";
+import { ReminderSection } from "./ReminderSection";
 import { useNotificationPermission } from "./useNotificationPermission";
 
 const INTERVAL_CHOICES_MINUTES = [30, 60, 90, 120, 180, 240];
@@ -44,8 +45,11 @@ export function WaterReminderSection(): ReactElement {
   return (
     <>
       {!hasCompletedFirstPull && <Notice tone="neutral" message={t("syncStatus.firstPullRequired")} />}
-      <SectionLabel icon="water-outline" title={t("reminders.water")} />
-      <RowGroup>
+      <ReminderSection
+        icon="water-outline"
+        title={t("reminders.water")}
+        note={schedule && t("reminders.waterCount", { count: listWaterTimes(schedule).length })}
+      >
         <ReminderSwitchRow
           label={t("reminders.remindToDrink")}
           isOn={schedule !== undefined}
@@ -72,8 +76,7 @@ export function WaterReminderSection(): ReactElement {
             onPress={() => chooseInterval(schedule)}
           />
         )}
-      </RowGroup>
-      {schedule && <RowNote text={t("reminders.waterCount", { count: listWaterTimes(schedule).length })} />}
+      </ReminderSection>
     </>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useServices } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
 import type { TimePickerProps } from "@/shared/services";
-import { AppSwitch, AppText, MenuRow, space } from "@/shared/ui";
+import { AppSwitch, MenuRow } from "@/shared/ui";
 import { useNotificationPermission } from "./useNotificationPermission";
 
 interface ReminderSwitchRowProps {
@@ -48,15 +48,6 @@ export function TimeRow({ isDisabled, ...pickerProps }: TimePickerProps & { isDi
   );
 }
 
-/** Muted text under a group of rows. */
-export function RowNote({ text }: { text: string }): ReactElement {
-  return (
-    <AppText variant="small" color="textMuted" style={styles.note}>
-      {text}
-    </AppText>
-  );
-}
-
 function FieldFrame({ isDisabled, children }: { isDisabled: boolean; children: ReactNode }): ReactElement {
   return (
     <View aria-disabled={isDisabled} style={isDisabled && styles.disabled}>
@@ -67,5 +58,4 @@ function FieldFrame({ isDisabled, children }: { isDisabled: boolean; children: R
 
 const styles = StyleSheet.create({
   disabled: { opacity: 0.45 },
-  note: { paddingHorizontal: space.gutter },
 });
