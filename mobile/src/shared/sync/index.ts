@@ -1,4 +1,5 @@
 export { startSyncClient, type SyncClientServices } from "./client/syncClient";
+export { IMPORT_UPDATED_AT } from "./importTimestamp";
 export * from "./records";
 export { StorageWriteError, type RecordStore } from "./recordStoreTypes";
 export { NewerFormatError } from "./store/accountStorage";

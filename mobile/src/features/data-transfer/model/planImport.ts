@@ -1,14 +1,11 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { formatTimestamp, getTimestampMs } from "@/shared/lib/localTime";
 import type { ActionContext } from "@/shared/session";
-import { createChange, type DraftChange, type RecordStore, type RecordType } from "@/shared/sync";
+import { createChange, IMPORT_UPDATED_AT, type DraftChange, type RecordStore, type RecordType } from "@/shared/sync";
 import { cacheByKey } from "./cacheByKey";
 import { createContentKeyBuilder, deriveEntryId } from "./entryIdentity";
 import type { BackupFile, CsvFile, ImportFile } from "./importFile";
 import { visitBatches, visitItems, type Task } from "./task";
-
-/** Earlier than any edit or deletion, so an imported record loses to every other version, on any device. */
-const IMPORT_UPDATED_AT = "2000-01-01T00:00:00.000Z";
 
 /** What importing a file would add to an account. The counts leave out deleted records. */
 export interface ImportPlan {
@@ -57,8 +54,8 @@ function* detectImportedEntries(store: RecordStore): Task<boolean> {
 }
 
 /**
- * A row exists if the diary has an entry with its content or its id. Hashing is the slow part, so an id is derived
- * only when the content does not match and an earlier import could have stored that id.
+ * A row without an exported id exists if the diary has an entry with its content or its derived id. Hashing is slow,
+ * so the id is derived here only when the content does not match and an earlier import could have stored that id.
  */
 function* planCsvImport({ store, clock }: ActionContext, { entries }: CsvFile): Task<ImportPlan> {
   const plan = createEmptyPlan();
@@ -81,9 +78,11 @@ function* planCsvImport({ store, clock }: ActionContext, { entries }: CsvFile): 
     let id = exportedId;
     const getId = (): string => (id ??= deriveEntryId(contentKey, occurrenceIndex));
 
-    const hasStoredContent = occurrenceIndex < (countStoredContentKeys(date).get(contentKey) ?? 0);
-    const canHaveStoredId = hasImportedEntries || exportedId !== undefined;
-    if (hasStoredContent || (canHaveStoredId && store.getRecord("diaryEntry", getId()))) {
+    const isStored = exportedId
+      ? store.getRecord("diaryEntry", exportedId)
+      : occurrenceIndex < (countStoredContentKeys(date).get(contentKey) ?? 0) ||
+        (hasImportedEntries && store.getRecord("diaryEntry", getId()));
+    if (isStored) {
       plan.existingEntryCount += 1;
       return;
     }
