@@ -13,7 +13,7 @@ async function suspendProgress(page: Page) {
   await page.evaluate(() => {
     const { setTimeout } = window;
     window.setTimeout = ((callback: TimerHandler, delayMs?: number) => {
-      const label = document.querySelector('[role="img"][aria-label$="%"]')?.ariaLabel ?? "";
+      const label = Array.from(document.querySelectorAll('[role="img"][aria-label$="%"]')).at(-1)?.ariaLabel ?? "";
       return delayMs === 0 && parseInt(label) >= 20 ? 0 : setTimeout(callback, delayMs);
     }) as typeof setTimeout;
   });

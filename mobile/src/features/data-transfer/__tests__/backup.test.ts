@@ -113,6 +113,10 @@ test("a reformatted backup with a byte-order mark reads the same", () => {
   expect(readText(`\ufeff${JSON.stringify(JSON.parse(BACKUP_V1), null, 2)}`)).toEqual(readText(BACKUP_V1));
 });
 
+test.each(["2026-03-02T09:00:00Z", "2026-03-02 14:30:00+05:30"])("the timestamp %s gets the API's form", loggedAt => {
+  expect(readText(replaceValue(["waterEntry", 0, "loggedAt"], loggedAt))).toEqual(readText(BACKUP_V1));
+});
+
 test("a backup replaces no record of the account, even one that is older than the backup", () => {
   const context = createActionContext();
   context.clock.setNow("2026-03-01T00:00:00.000Z");

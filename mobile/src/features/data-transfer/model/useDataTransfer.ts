@@ -75,10 +75,11 @@ export function useDataTransfer(): DataTransfer {
       const addedCount = await runTask(applyImport(session.store, preview.plan));
       setState({ step: addedCount === undefined ? "stopped" : "imported", fileName, preview });
     } catch (error) {
-      if (!(error instanceof StorageWriteError)) {
-        throw error;
-      }
-      setState({ step: "storageFull", fileName, preview });
+      setState(
+        error instanceof StorageWriteError
+          ? { step: "storageFull", fileName, preview }
+          : { step: "refused", message: i18n.t("common.unexpectedError") },
+      );
     }
   }
 
@@ -102,8 +103,7 @@ export function useDataTransfer(): DataTransfer {
     chooseFile: () => startOperation(runTask => pickAndPreviewFile(runTask).catch(showRefusal)),
     chooseDateOrder: (source, order) =>
       startOperation(runTask => showPreview(runTask, source, order).catch(showRefusal)),
-    startImport: (fileName, preview) =>
-      startOperation(runTask => importFile(runTask, fileName, preview).catch(showRefusal)),
+    startImport: (fileName, preview) => startOperation(runTask => importFile(runTask, fileName, preview)),
     cancelOperation,
     showMenu() {
       cancelOperation();

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { MEALS } from "@/entities/diary";
 import { LIMITS, type TemplateItem } from "@/shared/api";
 import { DAYS_PER_WEEK } from "@/shared/lib/calendarDate";
+import { formatTimestamp } from "@/shared/lib/localTime";
 import { countCodePoints } from "@/shared/lib/text";
 import type { RecordsByType, RecordType } from "@/shared/sync";
 
@@ -20,6 +21,18 @@ function createTextSchema(maxLength: number, minLength = 1): z.ZodString {
     .refine(text => text.length <= maxLength || countCodePoints(text) <= maxLength);
 }
 
+/** Accepts any RFC 3339 timestamp, since JSON tools rewrite them, and gives the one form that the server accepts. */
+function createTimestampSchema(): z.ZodType<string> {
+  const apiTimestamp = z.iso.datetime({ precision: 3 }).regex(YEAR_PATTERN);
+  const convertedTimestamp = z
+    .string()
+    .transform(text => text.replace(" ", "T"))
+    .pipe(z.iso.datetime({ offset: true }))
+    .transform(text => formatTimestamp(Date.parse(text)))
+    .pipe(apiTimestamp);
+  return apiTimestamp.or(convertedTimestamp);
+}
+
 function isCompleteTemplateItem(item: TemplateItem): boolean {
   const requiredValues =
     item.itemType === "manual"
@@ -32,7 +45,7 @@ function isCompleteTemplateItem(item: TemplateItem): boolean {
 export function createRecordSchemas(): { [Type in RecordType]: z.ZodType<RecordsByType[Type]> } {
   const id = createTextSchema(MAX_ID_LENGTH);
   const date = z.iso.date().regex(YEAR_PATTERN);
-  const timestamp = z.iso.datetime({ precision: 3 }).regex(YEAR_PATTERN);
+  const timestamp = createTimestampSchema();
   const timeOfDay = z.iso.time({ precision: -1 });
   const foodName = createTextSchema(LIMITS.maxFoodNameLength);
   const label = createTextSchema(LIMITS.maxPortionLabelLength);
