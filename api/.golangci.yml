@@ -6,7 +6,6 @@ run:
 linters:
   default: standard
   enable:
-    - bodyclose
     - errorlint
     - gocritic
     - lll

@@ -38,7 +38,7 @@ func NewVariables(databaseURL, redisURL string, inbox *Inbox) Variables {
 		"HOST":                     LoopbackHost,
 		"PUBLIC_URL":               PublicURL,
 		"SMTP_HOST":                LoopbackHost,
-		"SMTP_PORT":                strconv.Itoa(inbox.port),
+		"SMTP_PORT":                strconv.Itoa(inbox.Port),
 		"SMTP_TLS":                 "none",
 		"MAIL_FROM":                "Dayplate <mail@dayplate.test>",
 		"AUTH_REQUESTS_PER_MINUTE": "10000000",

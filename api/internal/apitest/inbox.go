@@ -16,7 +16,7 @@ var resetCodePattern = regexp.MustCompile(`\b\d{6}\b`)
 // Inbox is an in-process SMTP server that collects reset codes.
 type Inbox struct {
 	server *smtp.Server
-	port   int
+	Port   int
 
 	mutex            sync.Mutex
 	codesByRecipient map[string][]string
@@ -29,7 +29,7 @@ func StartInbox() (*Inbox, error) {
 	if err != nil {
 		return nil, err
 	}
-	inbox := &Inbox{port: listener.Addr().(*net.TCPAddr).Port, codesByRecipient: map[string][]string{}}
+	inbox := &Inbox{Port: listener.Addr().(*net.TCPAddr).Port, codesByRecipient: map[string][]string{}}
 	inbox.server = smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
 		return &smtpSession{inbox: inbox}, nil
 	}))
