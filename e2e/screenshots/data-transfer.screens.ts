@@ -14,7 +14,9 @@ async function suspendProgress(page: Page) {
     const { setTimeout } = window;
     window.setTimeout = ((callback: TimerHandler, delayMs?: number) => {
       const label = Array.from(document.querySelectorAll('[role="img"][aria-label$="%"]')).at(-1)?.ariaLabel ?? "";
-      return delayMs === 0 && parseInt(label) >= 20 ? 0 : setTimeout(callback, delayMs);
+      // axe needs its own zero-delay timers.
+      const isAppTimer = new Error().stack?.includes("/_expo/");
+      return isAppTimer && delayMs === 0 && parseInt(label) >= 20 ? 0 : setTimeout(callback, delayMs);
     }) as typeof setTimeout;
   });
 }
