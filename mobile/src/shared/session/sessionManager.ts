@@ -103,6 +103,8 @@ export function createSessionManager(services: SessionServices): SessionManager 
   return {
     state,
     async startSession({ token, user }, { isNewAccount }) {
+      // Otherwise a kill after the token is written would resume the stored session without the steps below.
+      deviceStorage.remove(SESSION_USER_KEY);
       const credential = { userId: user.id, token, receivedAtMs: clock.now() };
       await credentialStore.writeCredential(credential);
       if (account) {

@@ -92,6 +92,18 @@ describe("launch", () => {
     expect(device.listServerIds()).toEqual(["a"]);
   });
 
+  test("after a sign-in that was killed once its token was written opens signed out", async () => {
+    const { sessionTokenStorage } = device.services;
+    const { writeToken } = sessionTokenStorage;
+    sessionTokenStorage.writeToken = token => writeToken(token).then(() => new Promise(() => {}));
+    void device.signIn();
+    await advanceTime();
+
+    device.restartApp();
+
+    expect(device.session).toBeUndefined();
+  });
+
   test("leaves a store of a newer format untouched, as does signing in", async () => {
     const instance = openAccountInstance();
     instance.set("formatVersion", "2");
