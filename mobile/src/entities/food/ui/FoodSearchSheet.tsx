@@ -2,7 +2,16 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useAccountSession } from "@/shared/context";
-import { EmptyState, IconButton, SearchField, SectionLabel, SheetBody, SheetTitle, space } from "@/shared/ui";
+import {
+  EmptyState,
+  IconButton,
+  SearchField,
+  SectionLabel,
+  SheetBody,
+  SheetTitle,
+  space,
+  TextButton,
+} from "@/shared/ui";
 import { listLatestFoods } from "../model/latestFoods";
 import type { FoodItem } from "../model/libraryItem";
 import { createLibrarySearch } from "../model/librarySearch";
@@ -45,13 +54,14 @@ export function FoodSearchSheet({
   // Sheets cover every screen, so this one must close for the product editor to show.
   function createProduct(): void {
     closeSheet();
-    onCreateProduct(searchedQuery);
+    onCreateProduct(query.trim());
   }
 
   return (
     <View style={[styles.sheet, { height }]}>
       <View style={styles.controls}>
         <SheetTitle title={title}>
+          <TextButton label={t("library.new")} accessibleLabel={t("library.product.create")} onPress={createProduct} />
           <IconButton icon="close" variant="muted" label={t("common.close")} onPress={closeSheet} />
         </SheetTitle>
         <SearchField autoFocus label={searchLabel} value={query} onChangeText={setQuery} />
@@ -65,12 +75,14 @@ export function FoodSearchSheet({
         />
       ) : (
         <SheetBody>
-          <EmptyState
-            icon="search"
-            title={t("library.pickerEmptyTitle")}
-            message={t("library.pickerEmptyMessage")}
-            action={{ label: t("food.createProduct"), icon: "add", onPress: createProduct }}
-          />
+          <View style={styles.emptyState}>
+            <EmptyState
+              icon="search"
+              title={t("library.pickerEmptyTitle")}
+              message={t("library.pickerEmptyMessage")}
+              action={{ label: t("food.createProduct"), icon: "add", onPress: createProduct }}
+            />
+          </View>
         </SheetBody>
       )}
     </View>
@@ -79,5 +91,6 @@ export function FoodSearchSheet({
 
 const styles = StyleSheet.create({
   sheet: { flexShrink: 1 },
+  emptyState: { paddingTop: space.lg },
   controls: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.xs },
 });

@@ -2,8 +2,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useFormatter } from "@/shared/i18n";
-import { AppText, CheckCircle, COMPACT_FONT_SCALE_LIMIT, size, space, TextField } from "@/shared/ui";
+import { AppText, CheckCircle, COMPACT_FONT_SCALE_LIMIT, size, space, TextField, useIsNarrowLayout } from "@/shared/ui";
 import type { ScaleFieldBinding } from "../model/useCookingScale";
+
+/** Longer texts take smaller type, so that they fit beside each other. */
+const MAX_LARGE_NAME_LENGTH = 24;
+const MAX_LARGE_AMOUNT_LENGTH = 4;
 
 interface CookingLineProps extends ScaleFieldBinding {
   name: string;
@@ -17,12 +21,19 @@ export function CookingLine({ name, originalGrams, text, ...fieldProps }: Cookin
   const { formatWeight, weightUnit } = useFormatter();
   const [isChecked, setIsChecked] = useState(false);
   const isSideBySide = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE_LIMIT;
+  const hasLargeName = !useIsNarrowLayout() && name.length <= MAX_LARGE_NAME_LENGTH;
+  const hasLargeAmount = text.replace(/[.,]/, "").length <= MAX_LARGE_AMOUNT_LENGTH;
   return (
     <View style={[styles.line, isSideBySide && styles.sideBySideLine]}>
       <View style={[styles.ingredient, isSideBySide && styles.flexible]}>
         <CheckCircle label={name} isChecked={isChecked} onChange={setIsChecked} />
         <View style={styles.flexible}>
-          <AppText aria-hidden variant="heading" weight="semibold" color={isChecked ? "textMuted" : "text"}>
+          <AppText
+            aria-hidden
+            variant={hasLargeName ? "heading" : "body"}
+            weight="semibold"
+            color={isChecked ? "textMuted" : "text"}
+          >
             {name}
           </AppText>
           {originalGrams !== undefined && (
@@ -44,7 +55,7 @@ export function CookingLine({ name, originalGrams, text, ...fieldProps }: Cookin
         autoComplete="off"
         selectTextOnFocus
         allowFontScaling={!isSideBySide}
-        style={styles.amountInput}
+        style={[styles.amountInput, hasLargeAmount && styles.largeAmountInput]}
         containerStyle={isSideBySide && styles.amountField}
       />
     </View>
@@ -57,5 +68,6 @@ const styles = StyleSheet.create({
   ingredient: { flexDirection: "row", alignItems: "center", minHeight: size.control + 2 * size.outline },
   flexible: { flex: 1 },
   amountField: { width: 128 },
-  amountInput: { minHeight: size.control, fontSize: 26, textAlign: "right" },
+  amountInput: { minHeight: size.control, textAlign: "right" },
+  largeAmountInput: { fontSize: 26 },
 });

@@ -77,7 +77,7 @@ export function ScalableRecipe({ recipe }: { recipe: Recipe }): ReactElement {
       }
     >
       <View style={styles.section}>
-        <AppText role="heading" variant="title" numberOfLines={3} isCompact>
+        <AppText role="heading" variant="title" numberOfLines={2} isCompact>
           {recipe.name}
         </AppText>
         <AppText variant="small" color="textMuted">

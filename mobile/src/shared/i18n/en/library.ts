@@ -13,7 +13,7 @@ export const library = {
     search: "Search recipes",
     create: "New recipe",
     emptyTitle: "Add your first recipe",
-    emptyMessage: "List the ingredients, and Dayplate works out each serving and scales it while you cook.",
+    emptyMessage: "List the ingredients once. Then log a serving, or scale it while you cook.",
     emptyAction: "Create recipe",
   },
   template: {
@@ -51,6 +51,7 @@ export const library = {
   deletedNotice: "This was deleted from your library. Saving puts it back.",
   invalidForm: "Not saved yet. Check the marked fields.",
   add: "Add",
+  new: "New",
   remove: "Remove {{name}}",
   update: "Update",
   recentFoods: "Recently added",

@@ -16,14 +16,13 @@ interface ItemPages {
 export function useItemPages(type: LibraryItem["type"], query: string): ItemPages {
   const sortedItems = useRecords(store => listOwnItemsByName(store, type));
   const matchingItems = useMemo(() => filterLibraryItems(sortedItems, query), [sortedItems, query]);
-  const [paging, setPaging] = useState({ query, itemCount: PAGE_SIZE });
-  const itemCount = paging.query === query ? paging.itemCount : PAGE_SIZE;
+  const [itemCount, setItemCount] = useState(PAGE_SIZE);
   return {
     items: useMemo(() => matchingItems.slice(0, itemCount), [matchingItems, itemCount]),
     isLibraryEmpty: sortedItems.length === 0,
     loadNextPage() {
       if (itemCount < matchingItems.length) {
-        setPaging({ query, itemCount: itemCount + PAGE_SIZE });
+        setItemCount(itemCount + PAGE_SIZE);
       }
     },
   };

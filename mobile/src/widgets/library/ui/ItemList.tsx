@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { FlashList } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
-import { memo, useEffect, useRef, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { LibraryItem } from "@/entities/food";
@@ -24,6 +24,10 @@ interface ItemListProps {
   query: string;
 }
 
+/**
+ * Give it a new `key` for each type and query. That returns to the top and to the first page, and FlashList 2.0.2 can
+ * throw when a row's layout event arrives after the data has shrunk.
+ */
 export const ItemList = memo(function ItemList({ type, query }: ItemListProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -32,15 +36,10 @@ export const ItemList = memo(function ItemList({ type, query }: ItemListProps): 
   const openItemMenu = useItemMenu();
   const isFocused = useIsFocused();
   const { items, isLibraryEmpty, loadNextPage } = useItemPages(type, query);
-  const listRef = useRef<FlashListRef<LibraryItem>>(null);
   const emptyContent = isLibraryEmpty
     ? { icon: TYPE_ICONS[type], title: t(`library.${type}.emptyTitle`), message: t(`library.${type}.emptyMessage`) }
     : { icon: "search" as const, title: t("food.noResultsTitle"), message: t("library.noMatchesMessage") };
   const createItem = (): void => openItemEditor(type, { id: createId(), name: query });
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
 
   function renderRow({ item }: { item: LibraryItem }): ReactElement {
     const { id, name } = item.record;
@@ -50,12 +49,14 @@ export const ItemList = memo(function ItemList({ type, query }: ItemListProps): 
         detail={summarizeItem(item, lookup, formatter)}
         onPress={() => openItemEditor(type, { id })}
         action={
-          <IconButton
-            icon="ellipsis-horizontal"
-            variant="muted"
-            label={t("library.itemActions", { name })}
-            onPress={() => openItemMenu(item)}
-          />
+          <View style={styles.menuButton}>
+            <IconButton
+              icon="ellipsis-horizontal"
+              variant="muted"
+              label={t("library.itemActions", { name })}
+              onPress={() => openItemMenu(item)}
+            />
+          </View>
         }
       />
     );
@@ -63,7 +64,6 @@ export const ItemList = memo(function ItemList({ type, query }: ItemListProps): 
 
   return (
     <FlashList
-      ref={listRef}
       data={items}
       keyExtractor={item => item.record.id}
       renderItem={renderRow}
@@ -89,5 +89,7 @@ export const ItemList = memo(function ItemList({ type, query }: ItemListProps): 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  // Centers the button under the add button of the header.
+  menuButton: { marginEnd: -5 },
   emptyState: { paddingTop: space.xxl },
 });

@@ -15,6 +15,7 @@ export function LibraryScreen(): ReactElement {
   const { store, createId } = useAccountSession();
   const [filter, setFilter] = useState<{ type: LibraryItem["type"]; query: string }>({ type: "product", query: "" });
   const listFilter = useDeferredValue(filter);
+  const listQuery = listFilter.query.trim();
   const { type } = filter;
 
   return (
@@ -46,7 +47,7 @@ export function LibraryScreen(): ReactElement {
         />
         <FirstPullNotice />
       </View>
-      <ItemList key={listFilter.type} type={listFilter.type} query={listFilter.query.trim()} />
+      <ItemList key={`${listFilter.type}:${listQuery}`} type={listFilter.type} query={listQuery} />
     </ListScreen>
   );
 }
