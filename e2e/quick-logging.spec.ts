@@ -33,7 +33,7 @@ async function expectToday(page: Page) {
 }
 
 async function expectDayKcal(page: Page, kcal: string) {
-  await expect(page.getByLabel(new RegExp(`^${kcal} of 2,000`))).toBeVisible();
+  await expect(page.getByRole("img", { name: `${kcal} kcal of 2,000 kcal`, exact: true })).toBeVisible();
 }
 
 /** Runs `task` from Today back to Today, and returns how many taps and typed fields it took. */
