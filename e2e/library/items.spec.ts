@@ -2,6 +2,8 @@ import { buildDiaryEntry, buildProduct, expect, test } from "../support";
 import { FLOUR, LIBRARY, PANCAKES, SUGAR } from "./records";
 import { chooseItemAction, expectServerRecords, getButton, getField, getRow, openLibrary, selectOption } from "./steps";
 
+const BARS = Array.from({ length: 130 }, (_, index) => buildProduct({ name: `Bar ${index + 1}` }));
+
 test("each empty segment offers its first item, and a used reference food is not listed", async ({ page }) => {
   await openLibrary(page, [buildProduct({ id: "ref:apple", name: "Apple", source: "reference", refCode: "apple" })]);
 
@@ -25,16 +27,23 @@ test("a search without matches creates a product of that name", async ({ page })
 });
 
 test("scrolling reaches the last item of a long list", async ({ page }) => {
-  await openLibrary(
-    page,
-    Array.from({ length: 130 }, (_, index) => buildProduct({ name: `Bar ${index + 1}` })),
-  );
+  await openLibrary(page, BARS);
   await getRow(page, "Bar 3").first().hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(getRow(page, "Bar 130")).toBeInViewport({ timeout: 500 });
   }).toPass();
+});
+
+test("a query that quickly lengthens and shortens the list shows its matches", async ({ page }) => {
+  await openLibrary(page, BARS);
+
+  for (const query of ["bar 1", "bar 12", "bar", "bar 9", "bar 19", "bar", "bar 11", "", "bar 20"]) {
+    await getField(page, "Search products").fill(query);
+  }
+
+  await expect(getRow(page, "Bar")).toHaveText([/Bar 20/]);
 });
 
 test("editing a product updates the recipes that use it", async ({ page }) => {

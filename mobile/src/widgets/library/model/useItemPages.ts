@@ -16,13 +16,14 @@ interface ItemPages {
 export function useItemPages(type: LibraryItem["type"], query: string): ItemPages {
   const sortedItems = useRecords(store => listOwnItemsByName(store, type));
   const matchingItems = useMemo(() => filterLibraryItems(sortedItems, query), [sortedItems, query]);
-  const [itemCount, setItemCount] = useState(PAGE_SIZE);
+  const [paging, setPaging] = useState({ query, itemCount: PAGE_SIZE });
+  const itemCount = paging.query === query ? paging.itemCount : PAGE_SIZE;
   return {
     items: useMemo(() => matchingItems.slice(0, itemCount), [matchingItems, itemCount]),
     isLibraryEmpty: sortedItems.length === 0,
     loadNextPage() {
       if (itemCount < matchingItems.length) {
-        setItemCount(itemCount + PAGE_SIZE);
+        setPaging({ query, itemCount: itemCount + PAGE_SIZE });
       }
     },
   };

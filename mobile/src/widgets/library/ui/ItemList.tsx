@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
-import { memo, type ReactElement } from "react";
+import { memo, useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { LibraryItem } from "@/entities/food";
@@ -12,6 +12,7 @@ import { summarizeItem } from "../model/itemSummary";
 import { openItemEditor } from "../model/openItemEditor";
 import { useItemMenu } from "../model/useItemMenu";
 import { useItemPages } from "../model/useItemPages";
+import { ListCell } from "./ListCell";
 
 const TYPE_ICONS: Record<LibraryItem["type"], IconName> = {
   product: "nutrition-outline",
@@ -24,10 +25,6 @@ interface ItemListProps {
   query: string;
 }
 
-/**
- * Give it a new `key` for each type and query. That returns to the top and to the first page, and FlashList 2.0.2 can
- * throw when a row's layout event arrives after the data has shrunk.
- */
 export const ItemList = memo(function ItemList({ type, query }: ItemListProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
@@ -36,10 +33,15 @@ export const ItemList = memo(function ItemList({ type, query }: ItemListProps): 
   const openItemMenu = useItemMenu();
   const isFocused = useIsFocused();
   const { items, isLibraryEmpty, loadNextPage } = useItemPages(type, query);
+  const listRef = useRef<FlashListRef<LibraryItem>>(null);
   const emptyContent = isLibraryEmpty
     ? { icon: TYPE_ICONS[type], title: t(`library.${type}.emptyTitle`), message: t(`library.${type}.emptyMessage`) }
     : { icon: "search" as const, title: t("food.noResultsTitle"), message: t("library.noMatchesMessage") };
   const createItem = (): void => openItemEditor(type, { id: createId(), name: query });
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
 
   function renderRow({ item }: { item: LibraryItem }): ReactElement {
     const { id, name } = item.record;
@@ -64,9 +66,11 @@ export const ItemList = memo(function ItemList({ type, query }: ItemListProps): 
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={item => item.record.id}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={RowSeparator}
       ListEmptyComponent={
         <View style={styles.emptyState}>

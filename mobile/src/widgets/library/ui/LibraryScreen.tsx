@@ -15,7 +15,6 @@ export function LibraryScreen(): ReactElement {
   const { store, createId } = useAccountSession();
   const [filter, setFilter] = useState<{ type: LibraryItem["type"]; query: string }>({ type: "product", query: "" });
   const listFilter = useDeferredValue(filter);
-  const listQuery = listFilter.query.trim();
   const { type } = filter;
 
   return (
@@ -47,7 +46,7 @@ export function LibraryScreen(): ReactElement {
         />
         <FirstPullNotice />
       </View>
-      <ItemList key={`${listFilter.type}:${listQuery}`} type={listFilter.type} query={listQuery} />
+      <ItemList key={listFilter.type} type={listFilter.type} query={listFilter.query.trim()} />
     </ListScreen>
   );
 }
