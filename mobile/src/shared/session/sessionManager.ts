@@ -64,6 +64,13 @@ export function createSessionManager(services: SessionServices): SessionManager 
     account = undefined;
   }
 
+  /** Closes the open session, if any, and keeps its store. */
+  function removeCurrentSession(): void {
+    deviceStorage.remove(SESSION_USER_KEY);
+    closeAccount();
+    state.setState({ session: undefined });
+  }
+
   /** Only an expired session keeps its store. Without a `reason`, the user signed out. */
   async function endSession(user: User, reason?: SessionEndReason): Promise<void> {
     closeAccount();
@@ -104,13 +111,11 @@ export function createSessionManager(services: SessionServices): SessionManager 
     state,
     async startSession({ token, user }, { isNewAccount }) {
       // Otherwise a kill after the token is written would resume the stored session without the steps below.
-      deviceStorage.remove(SESSION_USER_KEY);
+      removeCurrentSession();
       const credential = { userId: user.id, token, receivedAtMs: clock.now() };
       await credentialStore.writeCredential(credential);
-      if (account) {
-        closeAccount();
-        state.setState({ session: undefined });
-      }
+      // A concurrent sign-in may have opened the store meanwhile, and two writers would corrupt its queue.
+      removeCurrentSession();
       const replica = openReplica(openAccountInstance(user), clock);
       if (isNewAccount) {
         replica.updateProgress({ hasCompletedFirstPull: true });
