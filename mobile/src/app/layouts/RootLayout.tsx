@@ -1,6 +1,7 @@
 import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { useMemo, type ReactElement } from "react";
+import { useCaptureShareLink } from "@/features/sharing";
 import { useSessionState } from "@/shared/context";
 import { ToastHost, useActiveColorScheme, useColors } from "@/shared/ui";
 
@@ -12,6 +13,7 @@ export function RootLayout(): ReactElement {
     () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background, card: background } }),
     [background, isDark],
   );
+  useCaptureShareLink();
 
   return (
     <ThemeProvider value={navigationTheme}>

@@ -66,7 +66,7 @@ export function createDateFormatter({ locale, firstWeekday, uses24HourClock }: D
       timeZone: "UTC",
       ...(uses24HourClock !== undefined && { hourCycle: uses24HourClock ? "h23" : "h12" }),
     });
-    return timeFormat.format(Date.parse(`2000-01-01T${time}:00Z`));
+    return timeFormat.format(Date.parse(`2000-01-01T${time}:00Z`)).replace(/\s/g, "\u00a0");
   }
 
   return { firstWeekday, uses24HourClock, formatDate, formatRelativeDate, formatTime };

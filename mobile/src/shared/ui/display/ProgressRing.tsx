@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from "react";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Circle } from "react-native-progress";
-import { useReducedMotion } from "react-native-reanimated";
+import { useAnimatedReaction, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import { useColors } from "../theme/colorContext";
 import { radius } from "../theme/metrics";
 import type { ColorToken } from "../theme/themes";
@@ -26,23 +27,35 @@ export function ProgressRing({
   children,
 }: ProgressRingProps): ReactElement {
   const colors = useColors();
-  const isMotionReduced = useReducedMotion();
+  const shownProgress = useAnimatedNumber(Math.min(progress, 1));
   return (
     <View accessible role="img" aria-label={label}>
       <View style={[styles.layer, { borderWidth: thickness, borderColor: colors.progressTrack }]} />
       <Circle
-        animated={!isMotionReduced}
-        progress={Math.min(progress, 1)}
+        animated={false}
+        progress={shownProgress}
         size={diameter}
         thickness={thickness}
         color={colors[color]}
         borderWidth={0}
         // A round cap would draw a dot at zero.
-        strokeCap={progress > 0 ? "round" : "butt"}
+        strokeCap={shownProgress > 0 ? "round" : "butt"}
       />
       <View style={styles.layer}>{children}</View>
     </View>
   );
+}
+
+/** Eases to `target`, or jumps to it under Reduce Motion. */
+function useAnimatedNumber(target: number): number {
+  const animatedValue = useSharedValue(target);
+  const [value, setValue] = useState(target);
+  useEffect(() => animatedValue.set(withTiming(target)), [animatedValue, target]);
+  useAnimatedReaction(
+    () => animatedValue.get(),
+    currentValue => scheduleOnRN(setValue, currentValue),
+  );
+  return value;
 }
 
 const styles = StyleSheet.create({

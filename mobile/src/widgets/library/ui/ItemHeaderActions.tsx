@@ -5,7 +5,7 @@ import { findLibraryItem, type LibraryItem } from "@/entities/food";
 import type { SaveEdits } from "@/entities/food/ui";
 import { useRecords } from "@/shared/context";
 import { IconButton } from "@/shared/ui";
-import { useItemMenu } from "../model/useItemMenu";
+import { useItemActions } from "../model/useItemActions";
 
 interface ItemHeaderActionsProps {
   type: LibraryItem["type"];
@@ -17,15 +17,18 @@ interface ItemHeaderActionsProps {
 export function ItemHeaderActions({ type, id, saveEdits }: ItemHeaderActionsProps): ReactElement | null {
   const { t } = useTranslation();
   const item = useRecords(useShallow(store => findLibraryItem(store, type, id)));
-  const openItemMenu = useItemMenu({ isInEditor: true, saveEdits });
+  const { openItemMenu, shareItem } = useItemActions({ isInEditor: true, saveEdits });
   if (!item || item.record.deleted) {
     return null;
   }
   return (
-    <IconButton
-      icon="ellipsis-horizontal"
-      label={t("library.itemActions", { name: item.record.name })}
-      onPress={() => openItemMenu(item)}
-    />
+    <>
+      <IconButton icon="share-outline" label={t("sharing.share")} onPress={() => shareItem(item)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label={t("library.itemActions", { name: item.record.name })}
+        onPress={() => openItemMenu(item)}
+      />
+    </>
   );
 }

@@ -10,7 +10,7 @@ import { useFormatter } from "@/shared/i18n";
 import { EmptyState, FoodRow, IconButton, RowSeparator, space, type IconName } from "@/shared/ui";
 import { summarizeItem } from "../model/itemSummary";
 import { openItemEditor } from "../model/openItemEditor";
-import { useItemMenu } from "../model/useItemMenu";
+import { useItemActions } from "../model/useItemActions";
 import { useItemPages } from "../model/useItemPages";
 import { ListCell } from "./ListCell";
 
@@ -30,7 +30,7 @@ export const ItemList = memo(function ItemList({ type, query }: ItemListProps): 
   const formatter = useFormatter();
   const { createId } = useAccountSession();
   const lookup = useLibraryLookup();
-  const openItemMenu = useItemMenu();
+  const { openItemMenu } = useItemActions();
   const isFocused = useIsFocused();
   const { items, isLibraryEmpty, loadNextPage } = useItemPages(type, query);
   const listRef = useRef<FlashListRef<LibraryItem>>(null);

@@ -1,7 +1,9 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { router } from "expo-router";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { prepareItemFilter, type LibraryItem } from "@/entities/food";
+import { SharedLinksButton } from "@/features/sharing";
 import { FirstPullNotice } from "@/features/sync-status";
 import { useAccountSession } from "@/shared/context";
 import { IconButton, ListScreen, SearchField, SegmentedControl, space, TabHeader } from "@/shared/ui";
@@ -10,18 +12,21 @@ import { ItemList } from "./ItemList";
 
 const ITEM_TYPES: readonly LibraryItem["type"][] = ["product", "recipe", "template"];
 
-export function LibraryScreen(): ReactElement {
+/** `typeParam` names the segment. It is a route parameter, so that saving a shared item can open its segment. */
+export function LibraryScreen({ typeParam }: { typeParam: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const { store, createId } = useAccountSession();
-  const [filter, setFilter] = useState<{ type: LibraryItem["type"]; query: string }>({ type: "product", query: "" });
+  const type = ITEM_TYPES.find(candidate => candidate === typeParam) ?? "product";
+  const [typedFilter, setFilter] = useState({ type, query: "" });
+  const filter = useMemo(() => (typedFilter.type === type ? typedFilter : { type, query: "" }), [type, typedFilter]);
   const listFilter = useDeferredValue(filter);
-  const { type } = filter;
 
   return (
     <ListScreen
       hasTabBar
       header={
         <TabHeader title={t("shell.tabs.library")}>
+          <SharedLinksButton />
           <IconButton
             icon="add"
             variant="tinted"
@@ -36,7 +41,7 @@ export function LibraryScreen(): ReactElement {
           label={t("library.segments")}
           options={ITEM_TYPES.map(value => ({ value, label: t(`library.${value}.segment`) }))}
           value={type}
-          onChange={newType => setFilter({ type: newType, query: "" })}
+          onChange={newType => router.setParams({ type: newType })}
         />
         <SearchField
           label={t(`library.${type}.search`)}

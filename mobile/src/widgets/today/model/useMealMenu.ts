@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import type { MealSlot } from "@/entities/diary";
 import { useEntryActions } from "@/entities/diary/ui";
 import { useCopySheets } from "@/features/copy-entries";
+import { useShareSheet } from "@/features/sharing";
+import { createTemplateFromMeal } from "@/features/template-editor";
 import type { DiaryEntry } from "@/shared/api";
 import { useAccountSession, useToday } from "@/shared/context";
 import { joinDetails, useFormatter } from "@/shared/i18n";
@@ -16,8 +18,14 @@ export function useMealMenu(): (slot: MealSlot, entries: readonly DiaryEntry[]) 
   const { openMenu } = useSheets();
   const { deleteWithUndo } = useEntryActions();
   const { openMealCopy, openDayCopy } = useCopySheets();
-  const { createId } = useAccountSession();
+  const session = useAccountSession();
   const today = useToday();
+  const openShareSheet = useShareSheet();
+
+  function shareMeal(slot: MealSlot): void {
+    const record = { ...createTemplateFromMeal(session, slot), id: session.createId(), deleted: false };
+    openShareSheet({ type: "template", record });
+  }
 
   return (slot, entries) =>
     openMenu({
@@ -29,8 +37,9 @@ export function useMealMenu(): (slot: MealSlot, entries: readonly DiaryEntry[]) 
         {
           icon: "albums-outline",
           label: t("templateEditor.saveMeal"),
-          onPress: () => router.push({ pathname: "/template/[id]", params: { id: createId(), ...slot } }),
+          onPress: () => router.push({ pathname: "/template/[id]", params: { id: session.createId(), ...slot } }),
         },
+        { icon: "share-outline", label: t("sharing.shareMeal"), onPress: () => shareMeal(slot) },
         {
           icon: "trash-outline",
           label: t("today.clearMeal"),

@@ -3,42 +3,55 @@ import { findLibraryItem, type LibraryItem } from "@/entities/food";
 import type { SaveEdits } from "@/entities/food/ui";
 import { useLogSheet } from "@/features/log-library-item";
 import { useItemManagement } from "@/features/manage-library-item";
+import { useShareSheet } from "@/features/sharing";
 import { useAccountSession } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
 import { closeScreen, useSheets, type MenuAction } from "@/shared/ui";
 import { summarizeItem } from "./itemSummary";
 import { openItemEditor } from "./openItemEditor";
 
-interface ItemMenuOptions {
+interface ItemActionOptions {
   /** True in the header of the item's own editor. */
   isInEditor?: boolean;
   /** Saves the editor's form before an action that must use what the form shows. */
   saveEdits?: SaveEdits;
 }
 
-/** Returns a function that opens the actions of a library item. The Library's rows and the editors share it. */
-export function useItemMenu({ isInEditor = false, saveEdits = onSaved => onSaved() }: ItemMenuOptions = {}): (
-  item: LibraryItem,
-) => void {
+interface ItemActions {
+  openItemMenu(item: LibraryItem): void;
+  shareItem(item: LibraryItem): void;
+}
+
+/** The actions of a library item. The Library's rows and the editors share them. */
+export function useItemActions({
+  isInEditor = false,
+  saveEdits = onSaved => onSaved(),
+}: ItemActionOptions = {}): ItemActions {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { store } = useAccountSession();
   const { openMenu } = useSheets();
   const { duplicateWithUndo, deleteWithUndo } = useItemManagement();
   const openLogSheet = useLogSheet();
+  const openShareSheet = useShareSheet();
 
-  return item => {
+  function runOnSavedItem(item: LibraryItem, action: (savedItem: LibraryItem) => void): void {
+    saveEdits(() => action(findLibraryItem(store, item.type, item.record.id) ?? item));
+  }
+
+  function shareItem(item: LibraryItem): void {
+    runOnSavedItem(item, openShareSheet);
+  }
+
+  function openItemMenu(item: LibraryItem): void {
     const { id, name } = item.record;
-    const runOnSavedItem = (action: (savedItem: LibraryItem) => void): void =>
-      saveEdits(() => action(findLibraryItem(store, item.type, id) ?? item));
-    const editAction: MenuAction = {
-      icon: "create-outline",
-      label: t("common.edit"),
-      onPress: () => openItemEditor(item.type, { id }),
-    };
+    const rowActions: MenuAction[] = [
+      { icon: "create-outline", label: t("common.edit"), onPress: () => openItemEditor(item.type, { id }) },
+      { icon: "share-outline", label: t("sharing.share"), onPress: () => shareItem(item) },
+    ];
     const actions: MenuAction[] = [
-      { icon: "add-circle-outline", label: t("library.log"), onPress: () => runOnSavedItem(openLogSheet) },
-      ...(isInEditor ? [] : [editAction]),
+      { icon: "add-circle-outline", label: t("library.log"), onPress: () => runOnSavedItem(item, openLogSheet) },
+      ...(isInEditor ? [] : rowActions),
       { icon: "copy-outline", label: t("library.duplicate"), onPress: () => duplicateWithUndo(item) },
       {
         icon: "trash-outline",
@@ -48,5 +61,7 @@ export function useItemMenu({ isInEditor = false, saveEdits = onSaved => onSaved
       },
     ];
     openMenu({ title: name, foodName: name, detail: summarizeItem(item, store, formatter), actions });
-  };
+  }
+
+  return { openItemMenu, shareItem };
 }
