@@ -9,11 +9,12 @@ function buildProduct(id: string, name: string, values: ValuesPer100G): Omit<Pro
 }
 
 function buildReferenceFood(
-  refCode: string,
+  usdaCode: string,
   name: string,
   values: ValuesPer100G,
   gramsByLabel: Record<string, number> = {},
 ): Product {
+  const refCode = `sr-${usdaCode}`;
   const portions = Object.entries(gramsByLabel).map(([label, grams]) => ({ label, grams }));
   return { ...buildProduct(`ref:${refCode}`, name, values), source: "reference", refCode, portions };
 }
