@@ -4,14 +4,11 @@ import { memo, useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { LibraryItem } from "@/entities/food";
-import { useLibraryLookup } from "@/entities/food/ui";
 import { useAccountSession } from "@/shared/context";
-import { useFormatter } from "@/shared/i18n";
-import { EmptyState, FoodRow, IconButton, RowSeparator, space, type IconName } from "@/shared/ui";
-import { summarizeItem } from "../model/itemSummary";
+import { EmptyState, RowSeparator, space, type IconName } from "@/shared/ui";
 import { openItemEditor } from "../model/openItemEditor";
-import { useItemActions } from "../model/useItemActions";
 import { useItemPages } from "../model/useItemPages";
+import { ItemRow } from "./ItemRow";
 import { ListCell } from "./ListCell";
 
 const TYPE_ICONS: Record<LibraryItem["type"], IconName> = {
@@ -27,10 +24,7 @@ interface ItemListProps {
 
 export const ItemList = memo(function ItemList({ type, query }: ItemListProps): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const { createId } = useAccountSession();
-  const lookup = useLibraryLookup();
-  const { openItemMenu } = useItemActions();
   const isFocused = useIsFocused();
   const { items, isLibraryEmpty, loadNextPage } = useItemPages(type, query);
   const listRef = useRef<FlashListRef<LibraryItem>>(null);
@@ -42,27 +36,6 @@ export const ItemList = memo(function ItemList({ type, query }: ItemListProps): 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
-
-  function renderRow({ item }: { item: LibraryItem }): ReactElement {
-    const { id, name } = item.record;
-    return (
-      <FoodRow
-        name={name}
-        detail={summarizeItem(item, lookup, formatter)}
-        onPress={() => openItemEditor(type, { id })}
-        action={
-          <View style={styles.menuButton}>
-            <IconButton
-              icon="ellipsis-horizontal"
-              variant="muted"
-              label={t("library.itemActions", { name })}
-              onPress={() => openItemMenu(item)}
-            />
-          </View>
-        }
-      />
-    );
-  }
 
   return (
     <FlashList
@@ -91,9 +64,11 @@ export const ItemList = memo(function ItemList({ type, query }: ItemListProps): 
   );
 });
 
+function renderRow({ item }: { item: LibraryItem }): ReactElement {
+  return <ItemRow item={item} />;
+}
+
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
-  // Centers the button under the add button of the header.
-  menuButton: { marginEnd: -5 },
   emptyState: { paddingTop: space.xxl },
 });
