@@ -21,6 +21,8 @@ module.exports = {
       preset: "jest-expo",
       moduleNameMapper: {
         ...sharedConfig.moduleNameMapper,
+        // This environment would resolve the ES module build, which Jest does not transform.
+        "^uuid$": require.resolve("uuid", { paths: [`${__dirname}/mobile`] }),
         // Metro takes this source too. Babel cannot find the worklets in the CommonJS build.
         "^react-native-gesture-handler/ReanimatedSwipeable$":
           "react-native-gesture-handler/src/components/ReanimatedSwipeable",

@@ -55,6 +55,9 @@ export async function createBrowserServices(): Promise<Services> {
     fileDialog: browserFileDialog,
     healthSink: globalThis.dayplateHealth,
     reminderScheduler: globalThis.dayplateReminders,
+    setNativeColorScheme(colorScheme) {
+      document.documentElement.style.colorScheme = colorScheme === "unspecified" ? "light dark" : colorScheme;
+    },
     timePicker: BrowserTimePicker,
   };
 }

@@ -19,6 +19,7 @@ export function createTestServices(server?) {
     fileDialog: createFakeFileDialog(),
     healthSink: createFakeHealthSink(),
     reminderScheduler: createFakeReminderScheduler(syncServices.clock),
+    setNativeColorScheme: () => undefined,
     timePicker: TextTimePicker,
   };
 }

@@ -22,6 +22,7 @@ test("settings and its sheets", async ({ page, device }) => {
   await getButton(page, "Save").click();
   await captureScreen(page, "settings-goals-invalid");
   await dismissSheet(page);
+  await getButton(page, "Discard").click();
 
   await getButton(page, /^Units/).click();
   await captureScreen(page, "settings-units");

@@ -1,1 +1,1 @@
-export { DiarySearchScreen as default } from "@/features/diary-search";
+export { PastEntrySearchScreen as default } from "@/features/diary-search";

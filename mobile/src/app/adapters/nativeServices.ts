@@ -1,6 +1,6 @@
 import { getAdapter } from "axios";
 import { randomUUID } from "expo-crypto";
-import { Platform, Share } from "react-native";
+import { Appearance, Platform, Share } from "react-native";
 import { DEVICE_STORAGE_ID, type Services } from "@/shared/services";
 import { parseApiBaseUrl } from "./apiBaseUrl";
 import { appStateMonitor } from "./appStateMonitor";
@@ -34,6 +34,7 @@ export function createNativeServices(): Services {
     fileDialog: nativeFileDialog,
     healthSink: Platform.OS === "ios" ? healthKitSink : healthConnectSink,
     reminderScheduler: createNotifeeReminderScheduler(storage.openInstance(DEVICE_STORAGE_ID)),
+    setNativeColorScheme: Appearance.setColorScheme,
     timePicker: NativeTimePicker,
   };
 }

@@ -19,9 +19,16 @@ export { appendNameSuffix } from "./model/itemNames";
 export type { FoodItem, LibraryItem } from "./model/libraryItem";
 export { createLibrarySearch, listOwnItems } from "./model/librarySearch";
 export { describeLoggingProblem, describeRecipeProblem, describeTemplateProblem } from "./model/loggingProblems";
-export { calculateServingNutrients, getServingsRules, saveRecipe, type RecipeFields } from "./model/recipes";
+export { calculateServingNutrients, getServingsRules } from "./model/recipes";
 export { storeReferenceProducts } from "./model/referenceProducts";
-export { saveProduct, type ProductFields } from "./model/saveProduct";
+export {
+  saveProduct,
+  saveRecipe,
+  saveTemplate,
+  type ProductFields,
+  type RecipeFields,
+  type TemplateFields,
+} from "./model/saveItems";
 export { filterLibraryItems } from "./model/search/filterLibraryItems";
 export { listOwnItemsByName, prepareItemFilter } from "./model/sortedItems";
 export { calculateTemplateTotals, getTemplateItemAmount, listTemplateContents } from "./model/templateContents";

@@ -1,1 +1,1 @@
-export { DiarySearchScreen } from "./ui/DiarySearchScreen";
+export { PastEntrySearchScreen } from "./ui/PastEntrySearchScreen";

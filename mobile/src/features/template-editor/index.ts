@@ -1,2 +1,2 @@
-export { createTemplateFromMeal, type TemplateFields } from "./model/templateForm";
+export { createTemplateFromMeal } from "./model/templateForm";
 export { TemplateEditorScreen } from "./ui/TemplateEditorScreen";

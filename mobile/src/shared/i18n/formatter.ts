@@ -53,7 +53,9 @@ export function createFormatter(options: FormatOptions): Formatter {
     const numberFormat = (numberFormats[maxFractionDigits] ??= new Intl.NumberFormat(options.locale, {
       maximumFractionDigits: maxFractionDigits,
     }));
-    return numberFormat.format(value);
+    // Hermes on iOS rounds a half to the even neighbor, and other platforms round it up.
+    const scale = 10 ** maxFractionDigits;
+    return numberFormat.format(Math.round(value * scale) / scale);
   }
 
   function formatWeight(grams: number): string {

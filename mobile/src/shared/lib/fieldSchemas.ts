@@ -7,8 +7,6 @@ export interface NumberFieldRules {
   decimalSeparator: DecimalSeparator;
   min: number;
   max: number;
-  /** Rejects `min` itself. */
-  isMinExclusive?: boolean;
   isInteger?: boolean;
   /** Shown for any invalid text. It says what to enter. */
   message: string;
@@ -20,8 +18,7 @@ export function parseNumberField(text: string, rules: Omit<NumberFieldRules, "me
   if (value === undefined) {
     return undefined;
   }
-  const isAboveMin = rules.isMinExclusive ? value > rules.min : value >= rules.min;
-  const isValid = isAboveMin && value <= rules.max && (!rules.isInteger || Number.isInteger(value));
+  const isValid = value >= rules.min && value <= rules.max && (!rules.isInteger || Number.isInteger(value));
   return isValid ? value : undefined;
 }
 

@@ -15,6 +15,9 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 };
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join("")}]`, "g");
 
+/** A short Latin term must start a word: "rice" does not find "licorice", while "melon" finds "watermelon". */
+export const WORD_START_TERM_PATTERN = /^[a-z\d]{1,4}$/;
+
 /**
  * Reduces an English singular and its plural to one stem, such as `berri` for "berry" and "berries". A half-typed
  * word's stem is a prefix of the whole word's.

@@ -1,8 +1,19 @@
-const nameCollator = new Intl.Collator(undefined, { sensitivity: "base", numeric: true });
+const PADDED_NUMBER_LENGTH = 8;
 
-/** Orders names as a person would: without case or accents, and with numbers by value. */
+/**
+ * Returns a key that orders names without case or accents, and with numbers by value. On Hermes each comparison of an
+ * `Intl.Collator` is a call into the platform, which is too slow for a long list.
+ */
+export function getNameSortKey(name: string): string {
+  return name
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/\d+/g, digits => digits.padStart(PADDED_NUMBER_LENGTH, "0"));
+}
+
 export function compareNames(left: string, right: string): number {
-  return nameCollator.compare(left, right);
+  return compareStrings(getNameSortKey(left), getNameSortKey(right));
 }
 
 /** Orders by code unit, which is chronological for calendar dates, times of day and timestamps. */

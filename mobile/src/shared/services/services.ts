@@ -68,6 +68,8 @@ export interface Services {
   fileDialog: FileDialog;
   healthSink: HealthSink;
   reminderScheduler: ReminderScheduler;
+  /** Gives the system's own dialogs the app's color scheme. `unspecified` follows the system again. */
+  setNativeColorScheme(colorScheme: "light" | "dark" | "unspecified"): void;
   /** A compact control that shows a time of day and opens the platform's picker. */
   timePicker: ComponentType<TimePickerProps>;
 }

@@ -1,8 +1,9 @@
-import { createContext, useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { createContext, useEffect, useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 import { useServices } from "@/shared/context";
 import { useRequiredContext } from "@/shared/lib/useRequiredContext";
 import { DEVICE_STORAGE_ID } from "@/shared/services";
+import { StorageWriteError } from "@/shared/sync";
 import { ColorSchemeContext } from "@/shared/ui";
 
 export const APPEARANCES = ["system", "light", "dark"] as const;
@@ -20,18 +21,26 @@ const AppearanceContext = createContext<AppearanceSetting | undefined>(undefined
 
 /** Applies the theme preference. It belongs to the device, so it does not sync and survives sign-out. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactElement {
-  const { storage } = useServices();
+  const { storage, setNativeColorScheme } = useServices();
   const [deviceStorage] = useState(() => storage.openInstance(DEVICE_STORAGE_ID));
   const [appearance, setAppearance] = useState(
     () => APPEARANCES.find(candidate => candidate === deviceStorage.getString(STORAGE_KEY)) ?? "system",
   );
   const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
 
+  useEffect(() => {
+    setNativeColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance, setNativeColorScheme]);
+
   const setting = useMemo(
     (): AppearanceSetting => ({
       appearance,
       saveAppearance(newAppearance) {
-        deviceStorage.set(STORAGE_KEY, newAppearance);
+        try {
+          deviceStorage.set(STORAGE_KEY, newAppearance);
+        } catch (cause) {
+          throw new StorageWriteError(`Cannot store the appearance "${newAppearance}".`, { cause });
+        }
         setAppearance(newAppearance);
       },
     }),

@@ -1,7 +1,5 @@
-import { getSearchTerms, normalizeSearchText } from "@/shared/lib/searchText";
+import { getSearchTerms, normalizeSearchText, WORD_START_TERM_PATTERN } from "@/shared/lib/searchText";
 
-/** Such a term must start a word, so that "tea" does not find "Steak". Others may be inside one: "Tomatensuppe". */
-const WORD_START_TERM_PATTERN = /^[a-z\d]{1,4}$/;
 /** The characters that normalization may remove or replace. Text that has one cannot be compared literally. */
 const FOLDED_CHARACTER_PATTERN = /['`\u0080-\uffff]/;
 /** The letters that stemming may put in place of others, as in "berri" for "berry" and "loaf" for "loaves". */

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormatter } from "@/shared/i18n";
 import type { EntryContent } from "@/shared/lib/entryContent";
 import { MACROS } from "@/shared/lib/nutrients";
-import { AppButton, SheetBody, SheetTitle, space, useAppForm, useWriteOnce } from "@/shared/ui";
+import { AppButton, SheetBody, SheetTitle, space, useAppForm, useSheetDiscardGuard, useWriteOnce } from "@/shared/ui";
 import { createManualEntrySchema, type ManualEntryFormValues } from "../model/manualEntrySchema";
 
 interface ManualEntrySheetProps {
@@ -46,6 +46,7 @@ export function ManualEntrySheet({
     validators: { onDynamic: schema },
     onSubmit: ({ value }) => writeOnce(() => onSubmit(schema.parse(value))),
   });
+  useSheetDiscardGuard(() => !form.state.isDefaultValue);
 
   return (
     <SheetBody footer={<AppButton label={submitLabel} onPress={form.handleSubmit} />}>

@@ -56,10 +56,13 @@ export function changeDraftUnit(draft: AmountDraft, portion: Portion | undefined
   return createAmountDraft({ grams: quantity * portion.grams, portion: { label: portion.label, quantity } }, formatter);
 }
 
-/** Moves to the next multiple of the unit's step. The smallest value is half a step. */
+/** Moves to the next multiple of the unit's step. Stepping down ends at half a step. */
 export function stepAmountDraft(draft: AmountDraft, direction: 1 | -1, formatter: Formatter): AmountDraft {
   const step = draft.portion ? 1 : WEIGHT_STEPS[formatter.unitSystem];
   const stepCount = (parseNumber(draft.text, formatter.decimalSeparator) ?? 0) / step;
+  if (direction < 0 && stepCount <= 0.5) {
+    return draft;
+  }
   const nextStepCount = direction > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
   const steppedDraft = changeDraftText(draft, formatter.formatInputNumber(Math.max(nextStepCount, 0.5) * step));
   return { ...steppedDraft, exactAmount: resolveAmountDraft(steppedDraft, formatter) };

@@ -30,7 +30,8 @@ export function getCurrentContent(entry: EntryContent, store: RecordStore): Entr
     return entry;
   }
   const food = convertItemToFood(item, store);
-  return createEntryContent(food, getCurrentAmount(food, entry));
+  const amount = getCurrentAmount(food, entry);
+  return isLoggableAmount(food, amount) ? createEntryContent(food, amount) : entry;
 }
 
 export function hasDeletedItem(entry: EntryContent, store: RecordStore): boolean {

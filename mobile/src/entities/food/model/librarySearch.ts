@@ -14,6 +14,11 @@ export function listOwnItems(store: RecordStore, type: LibraryItem["type"]): Lib
     .filter(item => !isReferenceProduct(item));
 }
 
+/** A saved share brings its own copies of reference foods. Search lists the table's food in their place. */
+function isReferenceCopy(item: LibraryItem): boolean {
+  return item.type === "product" && item.record.refCode !== undefined;
+}
+
 /**
  * Returns a function that searches the reference table and the user's own items of `types`. It reads the library on
  * the first search, and again only after the library changes.
@@ -29,7 +34,7 @@ export function createLibrarySearch(
     const currentRecordLists = types.map(type => store.listRecords(type));
     if (!shallow(currentRecordLists, recordLists)) {
       recordLists = currentRecordLists;
-      ownItems = types.flatMap(type => listOwnItems(store, type));
+      ownItems = types.flatMap(type => listOwnItems(store, type)).filter(item => !isReferenceCopy(item));
     }
     return searchFoods(query, { ownItems, useCountsById, limit: RESULT_LIMIT });
   };

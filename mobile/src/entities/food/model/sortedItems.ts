@@ -1,23 +1,14 @@
-import { compareStrings } from "@/shared/lib/text";
+import { memoizeByIdentity } from "@/shared/lib/memoize";
+import { compareStrings, getNameSortKey } from "@/shared/lib/text";
 import type { RecordStore } from "@/shared/sync";
 import type { LibraryItem } from "./libraryItem";
 import { listOwnItems } from "./librarySearch";
 import { getLibrarySearchTexts } from "./search/librarySearchTexts";
-import { memoizeByIdentity } from "./search/memoize";
-
-const PADDED_NUMBER_LENGTH = 8;
 
 const sortedItemsByRecordList = new WeakMap<object, readonly LibraryItem[]>();
 
-const getSortKey = memoizeByIdentity(({ name }: { name: string }) =>
-  name
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/\d+/g, digits => digits.padStart(PADDED_NUMBER_LENGTH, "0")),
-);
+const getSortKey = memoizeByIdentity(({ name }: { name: string }) => getNameSortKey(name));
 
-/** Compares cached keys, because on Hermes each `Intl.Collator` comparison is a call into the platform. */
 function sortItemsByName(items: readonly LibraryItem[]): LibraryItem[] {
   return items
     .map(item => ({ item, key: getSortKey(item.record) }))

@@ -97,7 +97,8 @@ export function AmountSheet({
             variant="display"
             value={draft.text}
             onChangeText={text => setDraft(changeDraftText(draft, text))}
-            onSubmitEditing={submitAmount}
+            // With further rows to fill in, the keypad's Done only closes the keypad.
+            onSubmitEditing={children ? undefined : submitAmount}
             inputMode="decimal"
             enterKeyHint="done"
             autoComplete="off"

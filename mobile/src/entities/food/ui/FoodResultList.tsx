@@ -1,11 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useAccountSession } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
 import type { Amount } from "@/shared/lib/amount";
-import { AppButton, EmptyState, FoodRow, Notice, RowSeparator, space } from "@/shared/ui";
+import { AppButton, AppList, EmptyState, FoodRow, Notice, RowSeparator, space } from "@/shared/ui";
 import { describeLibraryItem } from "../model/itemDescriptions";
 import type { LibraryItem } from "../model/libraryItem";
 import type { SearchResult } from "../model/search/searchFoods";
@@ -36,7 +35,7 @@ export function FoodResultList({
   const formatter = useFormatter();
   const createAction = { label: t("food.createProduct"), icon: "add", onPress: onCreateProduct } as const;
   return (
-    <FlashList
+    <AppList
       // New results start at the top, in a new list: FlashList throws if its data shrinks while a row is being measured.
       key={`${items[0]?.record.id}:${items.length}`}
       data={items}
@@ -68,16 +67,10 @@ export function FoodResultList({
           />
         )
       }
-      // A new query shows its best match, not the row that happened to be visible.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
   createButton: { marginTop: space.md },
 });

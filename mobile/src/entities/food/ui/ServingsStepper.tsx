@@ -42,7 +42,7 @@ export function ServingsStepper({ text, servings, onChangeText, onBlur }: Servin
         autoComplete="off"
         selectTextOnFocus
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={[styles.input, text.length > 2 && styles.wideInput]}
+        style={styles.input}
       />
       <IconButton
         icon="add"
@@ -58,6 +58,6 @@ export function ServingsStepper({ text, servings, onChangeText, onBlur }: Servin
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: "row", alignItems: "center" },
-  input: { width: size.touchTarget, minHeight: size.touchTarget, textAlign: "center" },
-  wideInput: { width: 76 },
+  // The width is constant, because Android selects all text again when a focused input is laid out.
+  input: { width: 60, minHeight: size.touchTarget, textAlign: "center" },
 });

@@ -8,5 +8,6 @@ export { ServingsStepper } from "./ServingsStepper";
 export { TemplateItemRow } from "./TemplateItemRow";
 export { useEditorForm, type SaveEdits } from "./useEditorForm";
 export { useFoodPicker } from "./useFoodPicker";
+export { useItemCreation } from "./useItemCreation";
 export { useLibraryLookup } from "./useLibraryLookup";
 export { useProductCreation } from "./useProductCreation";

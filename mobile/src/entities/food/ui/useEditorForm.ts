@@ -21,7 +21,8 @@ interface EditorFormOptions<Values, Fields> {
   defaultValues: Values;
   schema: z.ZodType<Fields, Values>;
   saveFields: (fields: Fields) => void;
-  savedMessage: string;
+  /** Without it the editor shows no toasts, which suits a form that fits on the screen. */
+  savedMessage?: string;
 }
 
 /** TanStack Form has one type parameter for each kind of validator, and the editors use only `onDynamic`. */
@@ -30,7 +31,7 @@ type EditorForm<Values, Fields> = ReturnType<
   typeof useAppForm<Values, None, None, None, None, None, None, None, z.ZodType<Fields, Values>, None, None, () => void>
 >;
 
-/** The form of the recipe and template editors. While it has no edits of its own, it follows the stored record. */
+/** The form of a library item's editor. While it has no edits of its own, it follows the stored record. */
 export function useEditorForm<Values, Fields>({
   storedRecord,
   defaultValues,
@@ -46,7 +47,7 @@ export function useEditorForm<Values, Fields>({
     validators: { onDynamic: schema },
     onSubmitMeta: closeScreen,
     onSubmit: ({ value, meta: onSaved }) => attemptWrite(() => saveValues(value)) && onSaved(),
-    onSubmitInvalid: () => showToast(t("library.invalidForm")),
+    onSubmitInvalid: () => savedMessage && showToast(t("library.invalidForm")),
   });
   const values = useStore(form.store, state => state.values);
   const hasUnsavedChanges = !isJsonEqual(values, defaultValues);
@@ -64,7 +65,9 @@ export function useEditorForm<Values, Fields>({
     if (hasUnsavedChanges || isDeleted || !storedRecord) {
       saveFields(schema.parse(validValues));
       savedValuesRef.current = validValues;
-      showToast(savedMessage);
+      if (savedMessage) {
+        showToast(savedMessage);
+      }
     }
   }
 

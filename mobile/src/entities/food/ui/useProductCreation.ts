@@ -1,14 +1,16 @@
-import { router, useFocusEffect } from "expo-router";
+import { useFocusEffect } from "expo-router";
 import { useCallback, useRef } from "react";
 import type { Product } from "@/shared/api";
 import { useAccountSession } from "@/shared/context";
+import { useItemCreation } from "./useItemCreation";
 
 /**
  * Returns a function that opens the product editor above the current screen, which keeps its state. `onCreated` runs
  * when the user comes back having saved the product.
  */
 export function useProductCreation(onCreated?: (product: Product) => void): (initialName?: string) => void {
-  const { store, createId } = useAccountSession();
+  const { store } = useAccountSession();
+  const createItem = useItemCreation();
   const pendingProductIdRef = useRef<string>(undefined);
 
   useFocusEffect(
@@ -22,9 +24,7 @@ export function useProductCreation(onCreated?: (product: Product) => void): (ini
     }, [onCreated, store]),
   );
 
-  return (initialName = "") => {
-    const id = createId();
-    pendingProductIdRef.current = id;
-    router.push({ pathname: "/product/[id]", params: { id, name: initialName } });
+  return initialName => {
+    pendingProductIdRef.current = createItem("product", initialName) ?? pendingProductIdRef.current;
   };
 }

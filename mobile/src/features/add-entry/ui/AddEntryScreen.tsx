@@ -1,15 +1,24 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { getCurrentMealSlot, MEALS, readHistory, type MealSlot } from "@/entities/diary";
+import { readHistory, type MealSlot } from "@/entities/diary";
 import { useSelectedDate } from "@/entities/diary/ui";
 import { useProductCreation } from "@/entities/food/ui";
 import { useAccountSession, useToday } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
-import { AppButton, ListScreen, ScreenHeader, SearchField, space, useIsNarrowLayout } from "@/shared/ui";
+import {
+  AppButton,
+  ListScreen,
+  ScreenHeader,
+  SearchField,
+  space,
+  useDiscardGuard,
+  useIsNarrowLayout,
+} from "@/shared/ui";
 import { listKeptLines, listMealChoices, type DraftLine } from "../model/draftLines";
 import { createItemChoice } from "../model/foodChoice";
 import { useEntryQuery } from "../model/useEntryQuery";
+import { useTargetSlot } from "../model/useTargetSlot";
 import { AddedBar } from "./AddedBar";
 import { MatchList } from "./MatchList";
 import { MealSwitcher } from "./MealSwitcher";
@@ -21,22 +30,27 @@ import { useChoiceActions } from "./useChoiceActions";
 export function AddEntryScreen({ mealParam }: { mealParam: string | undefined }): ReactElement {
   const { t } = useTranslation();
   const { formatKcal } = useFormatter();
-  const { store, clock } = useAccountSession();
+  const { store } = useAccountSession();
   const { selectedDate } = useSelectedDate();
   const today = useToday();
   const isNarrowLayout = useIsNarrowLayout();
-  const [slot, setSlot] = useState<MealSlot>(() => ({
-    date: selectedDate,
-    meal: MEALS.find(meal => meal === mealParam) ?? getCurrentMealSlot(clock).meal,
-  }));
+  const [slot, setSlot] = useTargetSlot(mealParam);
   // Read once, so that adding a food does not reorder the suggestions.
   const [history] = useState(() => readHistory(store, selectedDate > today ? selectedDate : today));
   const { text, search, result, getCurrentResult, changeText, changeLine } = useEntryQuery();
-  const actions = useChoiceActions(slot);
+  const lines = result.kind === "lines" ? listKeptLines(result.lines) : [];
+  const actions = useChoiceActions(slot, useDiscardGuard(lines.length > 1));
   const createProduct = useProductCreation(record =>
     actions.selectChoice(createItemChoice({ type: "product", record })),
   );
-  const lines = result.kind === "lines" ? listKeptLines(result.lines) : [];
+
+  function switchMeal(newSlot: MealSlot): void {
+    // What was added stays in its meal. Its checks are about to disappear, so the user is told.
+    if (newSlot.meal !== slot.meal && actions.addedEntries.length > 0) {
+      actions.showAddedToast();
+    }
+    setSlot(newSlot);
+  }
 
   function submitText(): void {
     const currentResult = getCurrentResult();
@@ -103,7 +117,7 @@ export function AddEntryScreen({ mealParam }: { mealParam: string | undefined })
 
   return (
     <ListScreen
-      header={<ScreenHeader dismissal="close" title={<MealSwitcher slot={slot} onChange={setSlot} />} />}
+      header={<ScreenHeader dismissal="close" title={<MealSwitcher slot={slot} onChange={switchMeal} />} />}
       footer={renderFooter()}
     >
       <SearchField

@@ -1,11 +1,11 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type FlashListRef } from "@shopify/flash-list";
 import { useMemo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { EntryHistory } from "@/entities/diary";
 import type { Meal } from "@/shared/api";
 import { useAccountSession } from "@/shared/context";
-import { Chip, ChipRow, RowSeparator, SectionLabel, space, type IconName } from "@/shared/ui";
+import { AppList, Chip, ChipRow, RowSeparator, SectionLabel, space, type IconName } from "@/shared/ui";
 import { listSuggestionRows, type SuggestionRow, type SuggestionSection } from "../model/suggestionRows";
 import { ChoiceRow } from "./ChoiceRow";
 import { TypingExamples } from "./TypingExamples";
@@ -72,7 +72,7 @@ export function SuggestionList({
           <Chip icon="flash-outline" label={t("diary.quickAdd")} onPress={actions.openQuickAdd} />
         </ChipRow>
       </View>
-      <FlashList
+      <AppList
         ref={listRef}
         data={rows}
         keyExtractor={row => row.key}
@@ -81,10 +81,6 @@ export function SuggestionList({
         ListFooterComponent={
           rows.length <= MAX_ROW_COUNT_WITH_EXAMPLES ? <TypingExamples onSelect={onSelectExample} /> : null
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.content}
       />
     </>
   );
@@ -92,6 +88,5 @@ export function SuggestionList({
 
 const styles = StyleSheet.create({
   shortcuts: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
-  content: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
   sectionHeader: { paddingTop: space.md },
 });

@@ -25,11 +25,14 @@ export interface ChoiceActions {
   /** Adds `choices` with one Undo and returns to Today. */
   submitChoices(choices: readonly FoodChoice[]): void;
   submitCalories(kcal: number): void;
-  /** Returns to Today with one Undo for `addedEntries`. */
+  /** Names `addedEntries` and their meal, with one Undo. */
+  showAddedToast(): void;
+  /** Returns to Today with that toast. */
   finishAdding(): void;
 }
 
-export function useChoiceActions(slot: MealSlot): ChoiceActions {
+/** `onLogged` runs after a submission is logged and before the screen closes. */
+export function useChoiceActions(slot: MealSlot, onLogged: () => void): ChoiceActions {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const session = useAccountSession();
@@ -50,6 +53,7 @@ export function useChoiceActions(slot: MealSlot): ChoiceActions {
 
   function logAndClose(choices: readonly FoodChoice[], closeSheet?: () => void): void {
     logWithUndo(prepareContents(choices), slot);
+    onLogged();
     closeSheet?.();
     closeScreen();
   }
@@ -111,8 +115,13 @@ export function useChoiceActions(slot: MealSlot): ChoiceActions {
     }
   }
 
+  function showAddedToast(): void {
+    showToast(t("diary.added", { name: describeFoods(addedEntries), meal }), deleteAddedEntries);
+  }
+
   return {
     addedEntries,
+    showAddedToast,
     isAdded,
     selectChoice,
     openQuickAdd,
@@ -131,7 +140,7 @@ export function useChoiceActions(slot: MealSlot): ChoiceActions {
     },
     finishAdding() {
       writeOnce(() => {
-        showToast(t("diary.added", { name: describeFoods(addedEntries), meal }), deleteAddedEntries);
+        showAddedToast();
         closeScreen();
       });
     },

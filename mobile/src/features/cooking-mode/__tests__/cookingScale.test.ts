@@ -143,3 +143,12 @@ describe("no sequence of edits causes drift", () => {
     });
   });
 });
+
+test("typing the rounded number that a line first showed restores the original amounts", () => {
+  const form = createCookingForm([500, 14.2]);
+  form.enterText(SUGAR, "30");
+
+  form.enterText(SUGAR, "14");
+
+  expect(form.getTexts()).toEqual(["4", "500", "14"]);
+});

@@ -1,8 +1,8 @@
 import { LIMITS, type RecipeIngredient } from "@/shared/api";
 import { i18n, type Formatter } from "@/shared/i18n";
 import { parseNumberField } from "@/shared/lib/fieldSchemas";
+import { removeFloatingPointError } from "@/shared/lib/precision";
 
-const SIGNIFICANT_DIGIT_COUNT = 14;
 /** The smallest step that `formatInputNumber` shows. */
 const INPUT_PRECISION = 0.01;
 /** Smaller typed numbers count as zero. */
@@ -49,7 +49,7 @@ export function createIngredientField({ id, grams }: RecipeIngredient, formatter
 
 /** Multiplies without floating-point error in the last digits, so a line typed as 5000 g is not just over the limit. */
 export function scaleValue(value: number, factor: number): number {
-  return Number((value * factor).toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  return removeFloatingPointError(value * factor);
 }
 
 /** Formats `value` rounded to `precision`. A value that would round to 0 is shown as "<1" or "<0.01". */
@@ -79,8 +79,10 @@ export function changeFieldText(
     const error = text.trim() === "" ? undefined : i18n.t("common.positiveRangeError", { max: field.maxValueText });
     return { factor: previousFactor, edit: { ...edit, error } };
   }
-  // 200 g is shown as 7.05 oz, so typing 7.05 means the original and not 199.86 g.
-  const isOriginal = formatScaledValue(value, formatter) === formatScaledValue(field.originalValue, formatter);
+  // 14.2 g is shown as 14 g and 200 g as 7.05 oz, so typing the shown number means the original.
+  const isOriginal = [INPUT_PRECISION, field.precision].some(
+    precision => formatScaledValue(value, formatter) === formatScaledValue(field.originalValue, formatter, precision),
+  );
   return { factor: isOriginal ? 1 : value / field.originalValue, edit };
 }
 

@@ -24,7 +24,7 @@ export function ServingsPanel({ factor, error, ...stepperProps }: ServingsPanelP
             {t("library.servings")}
           </AppText>
           <AppText
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant="small"
             weight="semibold"
             color={isScaled ? "accent" : "textMuted"}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { deleteEntries, describeFoods, listMealEntries, logEntries, MEALS, type MealSlot } from "@/entities/diary";
 import { DayChips, MealSlotPicker, useSelectedDate } from "@/entities/diary/ui";
+import { getCurrentContent } from "@/entities/food";
 import type { Meal } from "@/shared/api";
 import { useAccountSession, useToday } from "@/shared/context";
 import { joinDetails, useFormatter } from "@/shared/i18n";
@@ -47,7 +48,9 @@ function CopySheet({ title, date, meal, closeSheet }: CopySheetProps): ReactElem
   const [sourceMeals] = useState(() =>
     (meal ? [meal] : MEALS).map(sourceMeal => ({
       meal: sourceMeal,
-      entries: listMealEntries(session.store, { date, meal: sourceMeal }),
+      entries: listMealEntries(session.store, { date, meal: sourceMeal }).map(entry =>
+        getCurrentContent(entry, session.store),
+      ),
     })),
   );
   const entries = sourceMeals.flatMap(source => source.entries);

@@ -4,11 +4,6 @@ import { buildCronometerCsv } from "@dev/fakes/cronometerCsv";
 import { advanceTimers, pressButton, pressControl, renderApp } from "@dev/testing/renderApp";
 import { buildCsv, listLiveRecords, readFixture } from "./transferHelpers";
 
-// This environment resolves uuid to its ES module build, which Jest does not transform.
-jest.mock("uuid", () =>
-  jest.requireActual(require.resolve("uuid/package.json").replace("package.json", "dist/cjs-browser")),
-);
-
 const renderScreen = () => renderApp({ url: "/data-transfer" });
 
 async function renderWithFile(text, overrides?) {

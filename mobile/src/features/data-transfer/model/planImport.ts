@@ -1,8 +1,8 @@
 import { millisecondsInMinute } from "date-fns/constants";
 import { formatTimestamp, getTimestampMs } from "@/shared/lib/localTime";
+import { memoize } from "@/shared/lib/memoize";
 import type { ActionContext } from "@/shared/session";
 import { createChange, IMPORT_UPDATED_AT, type DraftChange, type RecordStore, type RecordType } from "@/shared/sync";
-import { cacheByKey } from "./cacheByKey";
 import { createContentKeyBuilder, deriveEntryId } from "./entryIdentity";
 import type { BackupFile, CsvFile, ImportFile } from "./importFile";
 import { visitBatches, visitItems, type Task } from "./task";
@@ -61,7 +61,7 @@ function* planCsvImport({ store, clock }: ActionContext, { entries }: CsvFile): 
   const plan = createEmptyPlan();
   const hasImportedEntries = yield* detectImportedEntries(store);
   const buildContentKey = createContentKeyBuilder();
-  const countStoredContentKeys = cacheByKey(date => {
+  const countStoredContentKeys = memoize((date: string) => {
     const counts = new Map<string, number>();
     store.listPartition("diaryEntry", date).forEach(entry => incrementCount(counts, buildContentKey(entry)));
     return counts;

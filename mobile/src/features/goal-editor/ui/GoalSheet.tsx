@@ -1,10 +1,11 @@
 import { revalidateLogic } from "@tanstack/react-form";
-import { useMemo, type ReactElement } from "react";
+import { useMemo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import type { TextInput } from "react-native";
 import { saveGoals, type GoalValues } from "@/entities/account";
-import { useAccountSession } from "@/shared/context";
+import { useAccountSession, useToday } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
-import { AppButton, SheetBody, SheetTitle, useAppForm, useWriteOnce } from "@/shared/ui";
+import { AppButton, SheetBody, SheetTitle, useAppForm, useSheetDiscardGuard, useWriteOnce } from "@/shared/ui";
 import { createGoalFormValues, createGoalsSchema, GOAL_GROUPS, type GoalGroup } from "../model/goalFields";
 
 interface GoalSheetProps {
@@ -19,6 +20,9 @@ export function GoalSheet({ group, goals, closeSheet }: GoalSheetProps): ReactEl
   const session = useAccountSession();
   const writeOnce = useWriteOnce();
   const schema = useMemo(() => createGoalsSchema(formatter), [formatter]);
+  const inputRefs = useRef<(TextInput | null)[]>([]);
+  const today = useToday();
+  const hasEarlierGoals = session.store.listRecords("goals").some(({ id }) => id < today);
   const goalNames = GOAL_GROUPS[group];
   const fieldProps = {
     kcal: { label: t("common.calories"), unit: t("common.kcal") },
@@ -39,17 +43,35 @@ export function GoalSheet({ group, goals, closeSheet }: GoalSheetProps): ReactEl
     validators: { onDynamic: schema },
     onSubmit: ({ value }) => writeOnce(() => saveAndClose(schema.parse(value))),
   });
+  useSheetDiscardGuard(() => !form.state.isDefaultValue);
+
+  function advanceFromField(index: number): void {
+    const nextInput = inputRefs.current[index + 1];
+    if (nextInput) {
+      nextInput.focus();
+    } else {
+      void form.handleSubmit();
+    }
+  }
 
   return (
     <SheetBody footer={<AppButton label={t("common.save")} onPress={form.handleSubmit} />}>
-      <SheetTitle title={t(`settings.goalTitles.${group}`)} detail={t("settings.goalsApplyFromToday")} />
+      <SheetTitle
+        title={t(`settings.goalTitles.${group}`)}
+        detail={t(hasEarlierGoals ? "settings.goalsApplyFromToday" : "settings.goalsApplyToAllDays")}
+      />
       {goalNames.map((name, index) => (
         <form.AppField key={name} name={name}>
           {field => (
             <field.NumberField
               {...fieldProps[name]}
               autoFocus={index === 0}
-              onSubmitEditing={() => form.handleSubmit()}
+              ref={input => {
+                inputRefs.current[index] = input;
+              }}
+              enterKeyHint={index < goalNames.length - 1 ? "next" : "done"}
+              submitBehavior="submit"
+              onSubmitEditing={() => advanceFromField(index)}
             />
           )}
         </form.AppField>

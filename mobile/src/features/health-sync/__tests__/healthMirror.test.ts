@@ -2,6 +2,7 @@ import { savePreferences } from "@/entities/account";
 import { deleteEntries, logEntries, updateEntries } from "@/entities/diary";
 import { logWater } from "@/entities/water";
 import { ALL_HEALTH_METRICS } from "@/shared/services";
+import { IMPORT_UPDATED_AT } from "@/shared/sync";
 import { createHealthDevice, createMirroringDevice, TOAST, TODAY } from "./healthDevice";
 
 beforeEach(() => jest.useFakeTimers());
@@ -69,6 +70,18 @@ describe("what is written", () => {
     device
       .getSession()
       .store.saveChanges([{ type: "diaryEntry", record: { ...record, loggedAt: "2027-01-09T08:00:00.000Z" } }]);
+    await device.advanceTime();
+
+    expect(device.healthSink.listSamples()).toEqual([]);
+  });
+
+  test("water restored from a backup is not written", async () => {
+    const device = await createMirroringDevice();
+    const record = { id: "restored", deleted: false, date: TODAY, ml: 250, loggedAt: "2027-01-09T08:00:00.000Z" };
+
+    device
+      .getSession()
+      .store.mergeChanges([{ type: "waterEntry", record: { ...record, updatedAt: IMPORT_UPDATED_AT } }]);
     await device.advanceTime();
 
     expect(device.healthSink.listSamples()).toEqual([]);

@@ -53,7 +53,7 @@ export function startHealthMirror(
     return scope;
   }
 
-  async function mirrorQueue(): Promise<void> {
+  async function processQueue(): Promise<void> {
     const { access } = status.getState();
     // Until the first pull ends, a missing entry or preference is not yet downloaded, rather than deleted.
     if (isStopped || access?.availability !== "available" || !syncClient.status.getState().hasCompletedFirstPull) {
@@ -76,7 +76,7 @@ export function startHealthMirror(
       timer = setTimeout(() => {
         timer = undefined;
         // A run that cannot write the ledger leaves the stored queue as it was, for the next run.
-        lastRun = lastRun.then(mirrorQueue).catch(() => undefined);
+        lastRun = lastRun.then(processQueue).catch(() => undefined);
       }, delayMs);
     }
   }

@@ -21,7 +21,7 @@ export function startHealthSync(
   const state: HealthSync["state"] = createStore(() => ({ mirror: undefined }));
   let ledgerStorage: KeyValueStorage | undefined;
 
-  function followSession({ session, endedSession }: SessionState): void {
+  function handleSessionChange({ session, endedSession }: SessionState): void {
     state.getState().mirror?.stop();
     if (endedSession?.reason === "accountDeleted") {
       ledgerStorage?.clearAll();
@@ -31,8 +31,8 @@ export function startHealthSync(
     state.setState({ mirror });
   }
 
-  followSession(sessionManager.state.getState());
-  const unsubscribe = sessionManager.state.subscribe(followSession);
+  handleSessionChange(sessionManager.state.getState());
+  const unsubscribe = sessionManager.state.subscribe(handleSessionChange);
 
   return {
     state,

@@ -1,7 +1,7 @@
 import type { DiaryEntry, WaterEntry } from "@/shared/api";
 import type { Clock } from "@/shared/lib/localTime";
 import { HEALTH_METRICS, type HealthMetric, type HealthSink, type SampleSet } from "@/shared/services";
-import type { RecordStore } from "@/shared/sync";
+import { IMPORT_UPDATED_AT, type RecordStore } from "@/shared/sync";
 import type { EntryRef, SampleLedger, SyncScope } from "./sampleLedger";
 
 type Entry = DiaryEntry | WaterEntry;
@@ -27,7 +27,8 @@ function buildSampleContent(
 
 /** An entry that was written once stays mirrored, even when it moves to a day before the start. */
 function isInScope(entry: Entry, scope: SyncScope, wasWritten: boolean): boolean {
-  const isImported = "source" in entry && entry.source === "import";
+  // A water entry has no `source`.
+  const isImported = ("source" in entry && entry.source === "import") || entry.updatedAt === IMPORT_UPDATED_AT;
   return !entry.deleted && !isImported && (wasWritten || entry.date >= scope.startDate);
 }
 

@@ -37,7 +37,7 @@ function HealthToggle({ mirror }: { mirror: HealthMirror }): ReactElement {
   }
 
   /** A denial leaves the preference alone, so that the account's other devices go on writing. */
-  async function turnOn(): Promise<void> {
+  async function enableHealthSync(): Promise<void> {
     await healthSink.requestAccess();
     await mirror.refreshAccess();
     setHasRequestedAccess(true);
@@ -66,7 +66,9 @@ function HealthToggle({ mirror }: { mirror: HealthMirror }): ReactElement {
               label={label}
               isOn={isOn || isRequestingAccess}
               isDisabled={!hasCompletedFirstPull || isRequestingAccess || status.access?.availability !== "available"}
-              onChange={isNowOn => (isNowOn ? startTransition(() => turnOn().catch(showFailure)) : saveEnabled(false))}
+              onChange={isNowOn =>
+                isNowOn ? startTransition(() => enableHealthSync().catch(showFailure)) : saveEnabled(false)
+              }
             />
           }
         />

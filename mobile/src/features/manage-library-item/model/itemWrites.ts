@@ -18,7 +18,7 @@ function changeRecord<Item extends LibraryItem>(item: Item, fields: Partial<Item
 export function duplicateItem({ store, createId }: ActionContext, item: LibraryItem): LibraryItem {
   const existingNames = new Set(store.listRecords(item.type).map(record => record.name));
   const name = createCopyName(item.record.name, existingNames);
-  const copy = changeRecord(item, { id: createId(), name, source: "user", deleted: false });
+  const copy = changeRecord(item, { id: createId(), name, source: "user", refCode: undefined, deleted: false });
   store.saveChanges([copy]);
   return copy;
 }

@@ -44,7 +44,13 @@ export function UsualFoodChips({ slot, usualEntries, mealEntries }: UsualFoodChi
       </ChipRow>
       {addedEntries.length > 0 && (
         <View style={styles.undoRow}>
-          <AppText aria-live="polite" variant="small" color="textMuted" numberOfLines={2} style={styles.undoText}>
+          <AppText
+            accessibilityLiveRegion="polite"
+            variant="small"
+            color="textMuted"
+            numberOfLines={2}
+            style={styles.undoText}
+          >
             {t("diary.added", { name: describeFoods(addedEntries), meal: t(`diary.mealsInSentence.${slot.meal}`) })}
           </AppText>
           <TextButton label={t("common.undo")} onPress={() => attemptWrite(deleteAddedEntries)} />

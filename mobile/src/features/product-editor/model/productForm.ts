@@ -3,6 +3,7 @@ import type { Product } from "@/shared/api";
 import type { Formatter } from "@/shared/i18n";
 import { MACROS, type Nutrients } from "@/shared/lib/nutrients";
 import { parseNumber } from "@/shared/lib/parseNumber";
+import { removeFloatingPointError } from "@/shared/lib/precision";
 
 export const NUTRIENT_FIELDS = ["kcal", ...MACROS] as const;
 
@@ -77,9 +78,9 @@ export function changeBasis(values: ProductFormValues, basis: NutrientBasis, for
   return writeNumbers(newValues, convertedNumbers, formatter);
 }
 
-/** Converts `value` per `fromGrams` to `toGrams`, without the floating-point error that could cross a limit. */
+/** Converts `value` per `fromGrams` to `toGrams`. */
 export function convertNutrient(value: number, fromGrams: number, toGrams: number): number {
-  return fromGrams === toGrams ? value : Number(((value * toGrams) / fromGrams).toPrecision(14));
+  return fromGrams === toGrams ? value : removeFloatingPointError((value * toGrams) / fromGrams);
 }
 
 /** Returns protein, fat and carbs per 100 g added up, to one decimal. A field that is no number counts as 0. */

@@ -1,9 +1,9 @@
-import { revalidateLogic, useStore } from "@tanstack/react-form";
-import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { REFERENCE_GRAMS, saveProduct } from "@/entities/food";
-import { useAccountSession } from "@/shared/context";
+import { useEditorForm, type SaveEdits } from "@/entities/food/ui";
+import { useAccountSession, useRecords } from "@/shared/context";
 import { joinWithUnit, useFormatter } from "@/shared/i18n";
 import {
   AppButton,
@@ -14,7 +14,6 @@ import {
   SectionLabel,
   SegmentedControl,
   space,
-  useAppForm,
   useDiscardGuard,
   useWriteOnce,
 } from "@/shared/ui";
@@ -24,7 +23,6 @@ import {
   NUTRIENT_FIELDS,
   sumMacrosPer100G,
   type NutrientBasis,
-  type ProductFormValues,
 } from "../model/productForm";
 import { createProductSchema } from "../model/productSchema";
 
@@ -34,32 +32,36 @@ interface ProductEditorScreenProps {
   /** The product to edit, or the id under which a new one is saved. */
   productId: string;
   initialName?: string;
-  headerActions?: ReactNode;
+  renderHeaderActions: (saveEdits: SaveEdits) => ReactNode;
 }
 
-export function ProductEditorScreen({ productId, initialName, headerActions }: ProductEditorScreenProps): ReactElement {
+export function ProductEditorScreen({
+  productId,
+  initialName,
+  renderHeaderActions,
+}: ProductEditorScreenProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const session = useAccountSession();
   const writeOnce = useWriteOnce();
-  const [storedProduct] = useState(() => session.store.getRecord("product", productId));
-  const [defaultValues] = useState(() => createProductFormValues(storedProduct ?? { name: initialName }, formatter));
-  const schema = useMemo(() => createProductSchema(formatter), [formatter]);
-  const form = useAppForm({
+  const storedProduct = useRecords(store => store.getRecord("product", productId));
+  const defaultValues = useMemo(
+    () => createProductFormValues(storedProduct ?? { name: initialName }, formatter),
+    [formatter, initialName, storedProduct],
+  );
+  const { form, values, editorState } = useEditorForm({
+    storedRecord: storedProduct,
     defaultValues,
-    validationLogic: revalidateLogic(),
-    validators: { onDynamic: schema },
-    onSubmit: ({ value }) => writeOnce(() => saveAndClose(value)),
+    schema: useMemo(() => createProductSchema(formatter), [formatter]),
+    saveFields: fields => saveProduct(session, productId, fields),
   });
-  const values = useStore(form.store, state => state.values);
-  const disableDiscardGuard = useDiscardGuard(useStore(form.store, state => !state.isDefaultValue));
+  const disableDiscardGuard = useDiscardGuard(editorState.hasUnsavedChanges);
   const macroSum = sumMacrosPer100G(values, formatter);
   const macroSumText = joinWithUnit(formatter.formatNumber(macroSum, 1), t("common.gram"));
 
-  function saveAndClose(validValues: ProductFormValues): void {
-    saveProduct(session, productId, schema.parse(validValues));
+  function closeEditor(): void {
     disableDiscardGuard();
-    closeScreen();
+    writeOnce(closeScreen);
   }
 
   function selectBasis(basis: NutrientBasis): void {
@@ -73,11 +75,12 @@ export function ProductEditorScreen({ productId, initialName, headerActions }: P
     <ScrollScreen
       header={
         <ScreenHeader dismissal="close" title={t(storedProduct ? "productEditor.editTitle" : "productEditor.newTitle")}>
-          {headerActions}
+          {renderHeaderActions(editorState.saveEdits)}
         </ScreenHeader>
       }
-      footer={<AppButton label={t("productEditor.save")} onPress={form.handleSubmit} />}
+      footer={<AppButton label={t("productEditor.save")} onPress={() => editorState.saveEdits(closeEditor)} />}
     >
+      {editorState.isDeleted && <Notice message={t("library.deletedNotice")} />}
       <form.AppField name="name">
         {field => (
           <field.TextField label={t("common.name")} autoFocus={defaultValues.name === ""} enterKeyHint="done" />

@@ -1,4 +1,4 @@
-import { calculateTemplateTotals, findLibraryItem } from "@/entities/food";
+import { calculateTemplateTotals, createLibrarySearch, findLibraryItem } from "@/entities/food";
 import { createActionContext } from "@dev/fakes/actionContext";
 import { createShareContent, createSnapshotLookup, findSharedItem, saveSnapshot } from "../model/snapshot";
 
@@ -96,4 +96,10 @@ test("saving never overwrites a record of the recipient that has the same id", (
   });
 
   expect(recipient.store.getRecord("product", UNUSED.id).name).toBe("Private snack");
+});
+
+test("a saved copy of a reference food does not add a second search result for it", () => {
+  const results = createLibrarySearch(saveSharedBreakfast(), ["product"])("oats");
+
+  expect(new Set(results.map(({ record }) => record.source))).toEqual(new Set(["reference"]));
 });

@@ -1,6 +1,7 @@
-import { addEventListener, getLinkingURL } from "expo-linking";
+import { getLinkingURL } from "expo-linking";
 import { router } from "expo-router";
 import { useEffect } from "react";
+import { Linking } from "react-native";
 import { useServices, useSessionManager } from "@/shared/context";
 import { i18n } from "@/shared/i18n";
 import { DEVICE_STORAGE_ID } from "@/shared/services";
@@ -29,7 +30,7 @@ export function useCaptureShareLink(): void {
     }
 
     captureUrl(getLinkingURL());
-    const subscription = addEventListener("url", event => captureUrl(event.url));
+    const subscription = Linking.addEventListener("url", event => captureUrl(event.url));
     return () => subscription.remove();
   }, [sessionManager, storage]);
 }

@@ -21,7 +21,7 @@ function copyRecords({ itemId, products, recipes, templates }: RecordSet, create
   const sharedFields = { updatedAt: formatTimestamp(0), deleted: false, source: "shared" } as const;
   return {
     itemId: getNewId(itemId),
-    products: products.map(product => ({ ...product, ...sharedFields, id: getNewId(product.id), refCode: undefined })),
+    products: products.map(product => ({ ...product, ...sharedFields, id: getNewId(product.id) })),
     recipes: recipes.map(recipe => ({
       ...recipe,
       ...sharedFields,

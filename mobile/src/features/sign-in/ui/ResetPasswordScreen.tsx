@@ -6,7 +6,7 @@ import { describeRequestError } from "@/shared/i18n";
 import { AppButton, ErrorText, useAppForm } from "@/shared/ui";
 import { useRequestResetCode } from "../model/authMutations";
 import { resetRequestSchema } from "../model/credentialSchemas";
-import { AuthScreen } from "./AuthScreen";
+import { AccountFormFrame } from "./AccountFormFrame";
 import { EMAIL_FIELD_PROPS } from "./credentialFields";
 import { ResetConfirmationForm } from "./ResetConfirmationForm";
 
@@ -23,7 +23,7 @@ export function ResetPasswordScreen({ initialEmail }: { initialEmail: string }):
   if (codeRequest.isSuccess) {
     const { email } = codeRequest.variables;
     return (
-      <AuthScreen
+      <AccountFormFrame
         title={t("signIn.reset.codeTitle")}
         subtitle={t("signIn.reset.codeSubtitle", { email })}
         alternative={{
@@ -33,12 +33,12 @@ export function ResetPasswordScreen({ initialEmail }: { initialEmail: string }):
         }}
       >
         <ResetConfirmationForm email={email} />
-      </AuthScreen>
+      </AccountFormFrame>
     );
   }
 
   return (
-    <AuthScreen
+    <AccountFormFrame
       title={t("signIn.reset.title")}
       subtitle={t("signIn.reset.subtitle")}
       alternative={{
@@ -54,6 +54,6 @@ export function ResetPasswordScreen({ initialEmail }: { initialEmail: string }):
       </form.AppField>
       <ErrorText message={codeRequest.isError ? describeRequestError(codeRequest.error) : undefined} />
       <AppButton label={t("signIn.reset.sendCode")} isBusy={codeRequest.isPending} onPress={form.handleSubmit} />
-    </AuthScreen>
+    </AccountFormFrame>
   );
 }

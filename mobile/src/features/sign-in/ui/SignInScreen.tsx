@@ -3,14 +3,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useSessionState } from "@/shared/context";
 import { Notice } from "@/shared/ui";
-import { AuthScreen } from "./AuthScreen";
+import { AccountFormFrame } from "./AccountFormFrame";
 import { CredentialsForm } from "./CredentialsForm";
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const { endedSession } = useSessionState();
   return (
-    <AuthScreen
+    <AccountFormFrame
       title={t("signIn.title")}
       subtitle={t("signIn.subtitle")}
       alternative={{
@@ -24,6 +24,6 @@ export function SignInScreen(): ReactElement {
         isNewAccount={false}
         initialEmail={endedSession?.reason === "expired" ? endedSession.email : ""}
       />
-    </AuthScreen>
+    </AccountFormFrame>
   );
 }

@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AuthScreen } from "./AuthScreen";
+import { AccountFormFrame } from "./AccountFormFrame";
 import { CredentialsForm } from "./CredentialsForm";
 
 export function SignUpScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <AuthScreen
+    <AccountFormFrame
       title={t("signIn.signUp.title")}
       subtitle={t("signIn.signUp.subtitle")}
       alternative={{
@@ -17,6 +17,6 @@ export function SignUpScreen(): ReactElement {
       }}
     >
       <CredentialsForm isNewAccount />
-    </AuthScreen>
+    </AccountFormFrame>
   );
 }

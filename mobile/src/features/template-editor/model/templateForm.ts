@@ -1,13 +1,10 @@
 import { z } from "zod";
 import { listMealEntries, type MealSlot } from "@/entities/diary";
-import { convertEntryToTemplateItem } from "@/entities/food";
-import { LIMITS, type Template, type TemplateItem } from "@/shared/api";
+import { convertEntryToTemplateItem, type TemplateFields } from "@/entities/food";
+import { LIMITS, type TemplateItem } from "@/shared/api";
 import { i18n } from "@/shared/i18n";
 import { createNameSchema } from "@/shared/lib/fieldSchemas";
 import type { ActionContext } from "@/shared/session";
-
-/** The fields of a template that the user edits. */
-export type TemplateFields = Pick<Template, "name" | "items">;
 
 export function createTemplateSchema(): z.ZodType<TemplateFields, TemplateFields> {
   return z.object({
@@ -25,10 +22,4 @@ export function createTemplateFromMeal({ store, createId }: ActionContext, slot:
     name: i18n.t("templateEditor.mealTemplateName", { meal: i18n.t(`diary.mealsInSentence.${slot.meal}`) }),
     items: listMealEntries(store, slot).map(entry => convertEntryToTemplateItem(createId(), entry, store)),
   };
-}
-
-/** Creates the template `id` as the user's own, or updates it and keeps its other fields. It restores a deleted one. */
-export function saveTemplate({ store }: ActionContext, id: string, fields: TemplateFields): void {
-  const record = { source: "user" as const, ...store.getRecord("template", id), ...fields, id, deleted: false };
-  store.saveChanges([{ type: "template", record }]);
 }

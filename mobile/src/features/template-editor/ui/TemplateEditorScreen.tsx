@@ -1,8 +1,9 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { saveTemplate, type TemplateFields } from "@/entities/food";
 import { EditorScreen, useEditorForm, type SaveEdits } from "@/entities/food/ui";
 import { useAccountSession, useRecords } from "@/shared/context";
-import { createTemplateSchema, saveTemplate, type TemplateFields } from "../model/templateForm";
+import { createTemplateSchema } from "../model/templateForm";
 import { TemplateItemSection } from "./TemplateItemSection";
 import { TemplateNutrition } from "./TemplateNutrition";
 
@@ -38,6 +39,8 @@ export function TemplateEditorScreen({
   return (
     <EditorScreen
       {...editorState}
+      // A new template that starts from a logged meal is unsaved before any edit.
+      hasUnsavedChanges={editorState.hasUnsavedChanges || (!storedTemplate && items.length > 0)}
       title={t(storedTemplate ? "food.template" : "library.template.create")}
       headerActions={renderHeaderActions(editorState.saveEdits)}
       mainAction={{ label: t("templateEditor.apply"), icon: "checkmark-done", onPress: onApply }}

@@ -14,7 +14,7 @@ export function AppSwitch({ label, isOn, onChange, isDisabled }: AppSwitchProps)
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
+      accessibilityLabel={label}
       value={isOn}
       disabled={isDisabled}
       onValueChange={onChange}

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { useActiveColorScheme, useColors } from "../theme/colorContext";
 import { typography } from "../theme/metrics";
 
@@ -20,6 +20,13 @@ export function AppTextInput({ variant = "body", style, ...inputProps }: AppText
       cursorColor={colors.accent}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}
       {...inputProps}
+      onFocus={event => {
+        // iOS applies `selectTextOnFocus` only to the `focus` command, not to `autoFocus`.
+        if (Platform.OS === "ios" && inputProps.selectTextOnFocus && inputProps.autoFocus) {
+          (event.currentTarget as TextInput).setSelection(0, inputProps.value?.length ?? 0);
+        }
+        inputProps.onFocus?.(event);
+      }}
     />
   );
 }

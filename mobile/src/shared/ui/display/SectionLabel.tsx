@@ -26,7 +26,14 @@ export function SectionLabel({ title, icon, children }: SectionLabelProps): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.sm, minHeight: 28 },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    columnGap: space.sm,
+    minHeight: 28,
+  },
   heading: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: space.sm },
   title: { flexShrink: 1 },
   trailing: { flexShrink: 1, flexDirection: "row", alignItems: "center" },

@@ -25,7 +25,7 @@ export function Notice({ message, tone = "warning", icon, action }: NoticeProps)
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon ?? defaultIcon} size={18} color={foreground} />
       <View style={styles.body}>
-        <AppText aria-live="polite" variant="small" color={foreground}>
+        <AppText accessibilityLiveRegion="polite" variant="small" color={foreground}>
           {message}
         </AppText>
         {action && (

@@ -14,8 +14,19 @@ interface ScreenProps {
   children: ReactNode;
 }
 
+interface ScrollScreenProps extends ScreenProps {
+  /** The height that stays visible below the focused field. */
+  keyboardClearance?: number;
+}
+
 /** A screen whose content scrolls inside the gutter and keeps the focused field above the keyboard. */
-export function ScrollScreen({ header, footer, hasTabBar = false, children }: ScreenProps): ReactElement {
+export function ScrollScreen({
+  header,
+  footer,
+  hasTabBar = false,
+  keyboardClearance = 2 * space.xl,
+  children,
+}: ScrollScreenProps): ReactElement {
   const styles = useLocalStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -24,7 +35,7 @@ export function ScrollScreen({ header, footer, hasTabBar = false, children }: Sc
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + space.xxl}
+        bottomOffset={footerHeight + keyboardClearance}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.scrollContent}
       >

@@ -1,9 +1,23 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { BackHandler, Platform, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { defineStyles } from "../theme/colorContext";
 import { radius, space } from "../theme/metrics";
@@ -13,6 +27,11 @@ export const SHEET_ANIMATION_MS = 220;
 const TIMING = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
 const DISMISS_DRAG_DISTANCE = 80;
 
+/** Decides whether the user's dismissal of a sheet closes it. */
+type DismissalHandler = (closeSheet: () => void) => void;
+
+export const DismissalHandlerContext = createContext<RefObject<DismissalHandler> | undefined>(undefined);
+
 interface SheetFrameProps {
   /** The accessible name. */
   label: string;
@@ -20,34 +39,26 @@ interface SheetFrameProps {
   isOpen: boolean;
   /** True while another sheet is open above this one. */
   isCovered: boolean;
-  onDismiss: () => void;
+  onClose: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet drawn in the app's own view tree, so that toasts, gestures and further sheets work above it. */
-export function SheetFrame({ label, isOpen, isCovered, onDismiss, children }: SheetFrameProps): ReactElement {
+export function SheetFrame({ label, isOpen, isCovered, onClose, children }: SheetFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useLocalStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const openProgress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const dismissalHandlerRef = useRef<DismissalHandler>(closeSheet => closeSheet());
+  const dismissSheet = useCallback(() => dismissalHandlerRef.current(onClose), [onClose]);
 
   useEffect(() => {
     openProgress.set(withTiming(isOpen ? 1 : 0, TIMING));
   }, [isOpen, openProgress]);
 
-  useAndroidBackButton(isOpen && !isCovered, onDismiss);
-
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .onUpdate(event => dragOffset.set(Math.max(event.translationY, 0)))
-    .onEnd(event => {
-      if (event.translationY > DISMISS_DRAG_DISTANCE) {
-        onDismiss();
-      }
-      dragOffset.set(withTiming(0, TIMING));
-    });
+  useAndroidBackButton(isOpen && !isCovered, dismissSheet);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: openProgress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
@@ -60,11 +71,18 @@ export function SheetFrame({ label, isOpen, isCovered, onDismiss, children }: Sh
       aria-label={label}
       aria-modal={isOpen && !isCovered}
       aria-hidden={isCovered || !isOpen}
-      onAccessibilityEscape={onDismiss}
+      onAccessibilityEscape={dismissSheet}
       style={styles.layer}
     >
       <Animated.View style={[styles.scrim, scrimStyle]}>
-        <Pressable role="button" aria-label={t("common.dismiss")} onPress={onDismiss} style={StyleSheet.absoluteFill} />
+        <Pressable
+          role="button"
+          aria-label={t("common.dismiss")}
+          onPress={dismissSheet}
+          // VoiceOver would otherwise tap the middle of the screen, which a tall sheet covers.
+          onAccessibilityTap={dismissSheet}
+          style={StyleSheet.absoluteFill}
+        />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
@@ -73,12 +91,8 @@ export function SheetFrame({ label, isOpen, isCovered, onDismiss, children }: Sh
         style={[styles.sheetArea, { paddingTop: insets.top + space.xl }]}
       >
         <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom }, slideStyle]}>
-          <GestureDetector gesture={dragGesture}>
-            <View collapsable={false} style={styles.dragArea}>
-              <View style={styles.dragHandle} />
-            </View>
-          </GestureDetector>
-          {children}
+          <DragHandle dragOffset={dragOffset} onDismiss={dismissSheet} />
+          <DismissalHandlerContext value={dismissalHandlerRef}>{children}</DismissalHandlerContext>
         </Animated.View>
       </KeyboardAvoidingView>
       {!isOpen && <View style={StyleSheet.absoluteFill} collapsable={false} />}
@@ -86,22 +100,30 @@ export function SheetFrame({ label, isOpen, isCovered, onDismiss, children }: Sh
   );
 }
 
-interface SheetBodyProps {
-  /** The main buttons. They stay visible while the rest scrolls. */
-  footer?: ReactNode;
-  children: ReactNode;
-}
-
-/** The standard content of a sheet: a padded column that scrolls when it does not fit. */
-export function SheetBody({ footer, children }: SheetBodyProps): ReactElement {
+function DragHandle({
+  dragOffset,
+  onDismiss,
+}: {
+  dragOffset: SharedValue<number>;
+  onDismiss: () => void;
+}): ReactElement {
   const styles = useLocalStyles();
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(event => dragOffset.set(Math.max(event.translationY, 0)))
+    .onEnd(event => {
+      if (event.translationY > DISMISS_DRAG_DISTANCE) {
+        onDismiss();
+      }
+      dragOffset.set(withTiming(0, TIMING));
+    });
+
   return (
-    <>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        {children}
-      </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
-    </>
+    <GestureDetector gesture={dragGesture}>
+      <View collapsable={false} style={styles.dragArea}>
+        <View style={styles.dragHandle} />
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -130,6 +152,4 @@ const useLocalStyles = defineStyles(colors => ({
   },
   dragArea: { alignItems: "center", paddingTop: space.sm, paddingBottom: space.gutter },
   dragHandle: { width: 36, height: 5, borderRadius: radius.pill, backgroundColor: colors.progressTrack },
-  body: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
 }));

@@ -1,5 +1,5 @@
-import { createContext, useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { createContext, useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { Keyboard, Linking, StyleSheet, View } from "react-native";
 import { createStore, useStore, type StoreApi } from "zustand";
 import { ElevationContext } from "../theme/colorContext";
 import { SHEET_ANIMATION_MS, SheetFrame } from "./SheetFrame";
@@ -49,6 +49,13 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
   const [sheetStack] = useState(createSheetStack);
   const { sheets, openSheet } = useStore(sheetStack);
   const topSheet = sheets.filter(sheet => sheet.isOpen).at(-1);
+
+  useEffect(() => {
+    // A link opens a screen, which an open sheet would cover.
+    const subscription = Linking.addEventListener("url", () => sheets.forEach(sheet => sheet.closeSheet()));
+    return () => subscription.remove();
+  }, [sheets]);
+
   return (
     <OpenSheetContext value={openSheet}>
       <View aria-hidden={topSheet !== undefined} collapsable={false} style={styles.screens}>
@@ -61,7 +68,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactEleme
             label={sheet.label}
             isOpen={sheet.isOpen}
             isCovered={sheet.isOpen && sheet !== topSheet}
-            onDismiss={sheet.closeSheet}
+            onClose={sheet.closeSheet}
           >
             {sheet.content}
           </SheetFrame>

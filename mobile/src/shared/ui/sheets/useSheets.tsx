@@ -6,7 +6,7 @@ import { AppText } from "../display/AppText";
 import { Icon } from "../display/Icon";
 import { MenuRow, type MenuRowProps } from "../layout/MenuRow";
 import { RowGroup } from "../layout/RowGroup";
-import { SheetBody } from "./SheetFrame";
+import { SheetBody } from "./SheetBody";
 import { OpenSheetContext, type OpenSheet } from "./SheetProvider";
 import { SheetTitle } from "./SheetTitle";
 

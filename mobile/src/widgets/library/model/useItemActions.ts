@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { findLibraryItem, type LibraryItem } from "@/entities/food";
 import type { SaveEdits } from "@/entities/food/ui";
@@ -45,14 +46,20 @@ export function useItemActions({
 
   function openItemMenu(item: LibraryItem): void {
     const { id, name } = item.record;
+    const cookAction: MenuAction = {
+      icon: "flame-outline",
+      label: t("recipeEditor.cook"),
+      onPress: () => router.navigate({ pathname: "/cook/[id]", params: { id } }),
+    };
     const rowActions: MenuAction[] = [
-      { icon: "create-outline", label: t("common.edit"), onPress: () => openItemEditor(item.type, { id }) },
+      ...(item.type === "recipe" ? [cookAction] : []),
+      { icon: "create-outline", label: t("common.edit"), onPress: () => openItemEditor(item.type, id) },
       { icon: "share-outline", label: t("sharing.share"), onPress: () => shareItem(item) },
     ];
     const actions: MenuAction[] = [
       { icon: "add-circle-outline", label: t("library.log"), onPress: () => runOnSavedItem(item, openLogSheet) },
       ...(isInEditor ? [] : rowActions),
-      { icon: "copy-outline", label: t("library.duplicate"), onPress: () => duplicateWithUndo(item) },
+      { icon: "copy-outline", label: t("library.duplicate"), onPress: () => runOnSavedItem(item, duplicateWithUndo) },
       {
         icon: "trash-outline",
         label: t("common.delete"),

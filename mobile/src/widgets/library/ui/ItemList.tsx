@@ -1,15 +1,14 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type FlashListRef } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
 import { memo, useEffect, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { LibraryItem } from "@/entities/food";
-import { useAccountSession } from "@/shared/context";
-import { EmptyState, RowSeparator, space, type IconName } from "@/shared/ui";
+import { useItemCreation } from "@/entities/food/ui";
+import { AppList, EmptyState, RowSeparator, space, type IconName } from "@/shared/ui";
 import { openItemEditor } from "../model/openItemEditor";
 import { useItemPages } from "../model/useItemPages";
 import { ItemRow } from "./ItemRow";
-import { ListCell } from "./ListCell";
 
 const TYPE_ICONS: Record<LibraryItem["type"], IconName> = {
   product: "nutrition-outline",
@@ -24,42 +23,36 @@ interface ItemListProps {
 
 export const ItemList = memo(function ItemList({ type, query }: ItemListProps): ReactElement {
   const { t } = useTranslation();
-  const { createId } = useAccountSession();
+  const createItem = useItemCreation();
   const isFocused = useIsFocused();
   const { items, isLibraryEmpty, loadNextPage } = useItemPages(type, query);
   const listRef = useRef<FlashListRef<LibraryItem>>(null);
   const emptyContent = isLibraryEmpty
     ? { icon: TYPE_ICONS[type], title: t(`library.${type}.emptyTitle`), message: t(`library.${type}.emptyMessage`) }
     : { icon: "search" as const, title: t("food.noResultsTitle"), message: t("library.noMatchesMessage") };
-  const createItem = (): void => openItemEditor(type, { id: createId(), name: query });
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
   return (
-    <FlashList
+    <AppList
       ref={listRef}
       data={items}
       keyExtractor={item => item.record.id}
       renderItem={renderRow}
-      CellRendererComponent={ListCell}
       ItemSeparatorComponent={RowSeparator}
       ListEmptyComponent={
         <View style={styles.emptyState}>
           <EmptyState
             {...emptyContent}
-            action={{ label: t(`library.${type}.emptyAction`), icon: "add", onPress: createItem }}
+            action={{ label: t(`library.${type}.emptyAction`), icon: "add", onPress: () => createItem(type, query) }}
           />
         </View>
       }
       // A hidden list can measure its rows as empty, and would then request every page.
       onEndReached={isFocused ? loadNextPage : undefined}
       onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
     />
   );
 });
@@ -69,6 +62,5 @@ function renderRow({ item }: { item: LibraryItem }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: space.gutter, paddingBottom: space.gutter },
   emptyState: { paddingTop: space.xxl },
 });

@@ -19,7 +19,7 @@ export const ItemRow = memo(function ItemRow({ item }: { item: LibraryItem }): R
     <FoodRow
       name={name}
       detail={summarizeItem(item, lookup, formatter)}
-      onPress={() => openItemEditor(item.type, { id })}
+      onPress={() => openItemEditor(item.type, id)}
       action={
         <View style={styles.menuButton}>
           <IconButton

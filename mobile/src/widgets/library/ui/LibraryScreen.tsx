@@ -3,11 +3,11 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { prepareItemFilter, type LibraryItem } from "@/entities/food";
+import { useItemCreation } from "@/entities/food/ui";
 import { SharedLinksButton } from "@/features/sharing";
 import { FirstPullNotice } from "@/features/sync-status";
 import { useAccountSession } from "@/shared/context";
 import { IconButton, ListScreen, SearchField, SegmentedControl, space, TabHeader } from "@/shared/ui";
-import { openItemEditor } from "../model/openItemEditor";
 import { ItemList } from "./ItemList";
 
 const ITEM_TYPES: readonly LibraryItem["type"][] = ["product", "recipe", "template"];
@@ -15,7 +15,8 @@ const ITEM_TYPES: readonly LibraryItem["type"][] = ["product", "recipe", "templa
 /** `typeParam` names the segment. It is a route parameter, so that saving a shared item can open its segment. */
 export function LibraryScreen({ typeParam }: { typeParam: string | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { store, createId } = useAccountSession();
+  const { store } = useAccountSession();
+  const createItem = useItemCreation();
   const type = ITEM_TYPES.find(candidate => candidate === typeParam) ?? "product";
   const [typedFilter, setFilter] = useState({ type, query: "" });
   const filter = useMemo(() => (typedFilter.type === type ? typedFilter : { type, query: "" }), [type, typedFilter]);
@@ -31,7 +32,7 @@ export function LibraryScreen({ typeParam }: { typeParam: string | undefined }):
             icon="add"
             variant="tinted"
             label={t(`library.${type}.create`)}
-            onPress={() => openItemEditor(type, { id: createId() })}
+            onPress={() => createItem(type)}
           />
         </TabHeader>
       }

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from "react";
 import { MEALS } from "@/entities/diary";
-import { findLibraryItem } from "@/entities/food";
+import { findLibraryItem, type TemplateFields } from "@/entities/food";
 import { useLogSheet } from "@/features/log-library-item";
 import { ProductEditorScreen } from "@/features/product-editor";
 import { RecipeEditorScreen } from "@/features/recipe-editor";
-import { createTemplateFromMeal, TemplateEditorScreen, type TemplateFields } from "@/features/template-editor";
+import { createTemplateFromMeal, TemplateEditorScreen } from "@/features/template-editor";
 import { useAccountSession } from "@/shared/context";
 import { ItemHeaderActions } from "./ItemHeaderActions";
 
@@ -26,7 +26,7 @@ export function ProductScreen({ id, name }: ItemScreenProps): ReactElement {
     <ProductEditorScreen
       productId={id}
       initialName={name}
-      headerActions={<ItemHeaderActions type="product" id={id} />}
+      renderHeaderActions={saveEdits => <ItemHeaderActions type="product" id={id} saveEdits={saveEdits} />}
     />
   );
 }

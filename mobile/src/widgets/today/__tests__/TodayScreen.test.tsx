@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { saveGoals } from "@/entities/account";
 import { logEntries } from "@/entities/diary";
+import { saveProduct } from "@/entities/food";
 import { advanceTimers, pressButton, pressControl, renderApp, runAndSettle } from "@dev/testing/renderApp";
 import { createTestServices } from "@dev/testing/testServices";
 
@@ -94,4 +95,18 @@ test("Today moves to the new day when the app resumes in the morning", async () 
   await runAndSettle(() => foregroundMonitor.setForeground(true));
 
   expect(getSelectedDay()).toHaveAccessibleName("Sunday, January 10, 2027");
+});
+
+test("Same as yesterday uses a corrected product's values", async () => {
+  const yesterdaysSoup = { ...SOUP, itemType: "product", itemId: "soup", grams: 200 };
+  await renderApp({
+    seed(session) {
+      logEntries(session, [yesterdaysSoup], { date: "2027-01-08", meal: "dinner" });
+      saveProduct(session, "soup", { name: "Soup", kcal100: 50, protein100: 2, fat100: 1, carbs100: 8 });
+    },
+  });
+
+  await pressButton(/^Same as yesterday/);
+
+  expect(screen.getByText("1,900 kcal left")).toBeOnTheScreen();
 });

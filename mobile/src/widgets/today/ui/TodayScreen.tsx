@@ -1,4 +1,4 @@
-import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
+import { type ListRenderItemInfo } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -11,6 +11,7 @@ import { WaterCard } from "@/features/water-log";
 import { useRecords } from "@/shared/context";
 import { sumNutrients } from "@/shared/lib/nutrients";
 import {
+  AppList,
   AppText,
   defineStyles,
   EmptyState,
@@ -42,12 +43,11 @@ export function TodayScreen(): ReactElement {
 
   return (
     <ListScreen hasTabBar header={<TodayHeader />}>
-      <FlashList
+      <AppList
         data={rows}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
         renderItem={renderDayRow}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
         ListFooterComponent={
           <>

@@ -57,6 +57,7 @@ test("a typed number is kept when its unit is chosen afterwards", () => {
 test.each([
   [{ grams: 118 }, 1, "120"],
   [{ grams: 118 }, -1, "110"],
+  [{ grams: 2 }, -1, "2"],
   [TWO_SERVINGS, 1, "3"],
   [{ grams: 30, portion: { label: "serving", quantity: 1 } }, -1, "0.5"],
 ])("stepping %j by %d gives %s", (amount, direction, expected) => {

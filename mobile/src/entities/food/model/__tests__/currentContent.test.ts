@@ -37,3 +37,7 @@ test("an entry of a deleted product keeps its own values", () => {
 test("an entry whose product has not synced keeps its own values", () => {
   expect(getCurrentContent(ENTRY, { getRecord: () => undefined })).toBe(ENTRY);
 });
+
+test("an entry whose current values would exceed the limits keeps its own values", () => {
+  expect(getContentAfterEdit({ kcal100: 100_000 })).toBe(ENTRY);
+});

@@ -1,5 +1,5 @@
+import { memoizeByIdentity } from "@/shared/lib/memoize";
 import type { LibraryItem } from "../libraryItem";
-import { memoizeByIdentity } from "./memoize";
 import { formatSearchDocument } from "./searchDocument";
 
 // Cached per record as well, so that editing one item does not normalize the whole library again.

@@ -1,14 +1,12 @@
 import UFuzzy from "@leeoniya/ufuzzy";
-import { getSearchTerms } from "@/shared/lib/searchText";
-import { memoizeByIdentity } from "./memoize";
+import { memoizeByIdentity } from "@/shared/lib/memoize";
+import { getSearchTerms, WORD_START_TERM_PATTERN } from "@/shared/lib/searchText";
 import { removeConnectives } from "./searchDocument";
 
 const MAX_QUERY_LENGTH = 160;
 const MAX_CACHED_TERM_COUNT = 100;
 const MIN_CORRECTED_LENGTH = 3;
 const MAX_CORRECTED_LENGTH = 24;
-/** A short Latin term must start a word: "rice" does not find "licorice", while "melon" finds "watermelon". */
-const SHORT_LATIN_TERM_PATTERN = /^[a-z\d]{1,4}$/;
 
 /** Terms are already normalized, so uFuzzy must not split them or reject other scripts. */
 const NORMALIZED_TEXT_OPTIONS: UFuzzy.Options = { interSplit: " ", intraSplit: null, intraChars: "." };
@@ -37,7 +35,7 @@ export function parseQuery(query: string): string[] {
 }
 
 function filterByTerm(searchTexts: string[], term: string, indexes?: number[]): number[] {
-  const matcher = SHORT_LATIN_TERM_PATTERN.test(term) ? wordStartMatcher : substringMatcher;
+  const matcher = WORD_START_TERM_PATTERN.test(term) ? wordStartMatcher : substringMatcher;
   return matcher.filter(searchTexts, term, indexes) ?? [];
 }
 

@@ -1,8 +1,8 @@
+import { memoizeByIdentity } from "@/shared/lib/memoize";
 import type { LibraryItem } from "../libraryItem";
 import { convertRowToProduct, getReferenceId, loadReferenceRows, type ReferenceRow } from "../reference/referenceTable";
 import { getLibrarySearchTexts } from "./librarySearchTexts";
 import { correctTypos, findMatchingIndexes, parseQuery } from "./matchTerms";
-import { memoizeByIdentity } from "./memoize";
 import { getCompleteVariants, getPartialVariants, type QueryVariant } from "./queryVariants";
 import { scoreMatch } from "./scoreMatch";
 

@@ -7,6 +7,8 @@ export type MealLineProblem =
   | "unknownFood"
   /** The food has no portion that gives the typed unit or count a weight. */
   | "inconvertibleUnit"
+  /** A number without a unit that is too large to be a count, as in `chicken breast 150`. */
+  | "missingUnit"
   | "amountOutOfRange";
 
 /** One food of a typed meal. A line without `problem` has `item`, and has `amount` unless `item` is a template. */

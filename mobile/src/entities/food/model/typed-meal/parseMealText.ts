@@ -1,10 +1,10 @@
 import type { Portion } from "@/shared/api";
 import { LIMITS } from "@/shared/api/limits";
 import type { Amount } from "@/shared/lib/amount";
+import { memoize } from "@/shared/lib/memoize";
 import { parseNumber, type DecimalSeparator } from "@/shared/lib/parseNumber";
-import { convertProductToFood, convertRecipeToFood, getDefaultAmount, type LibraryLookup } from "../food";
+import { convertItemToFood, getDefaultAmount, type LibraryLookup } from "../food";
 import type { LibraryItem } from "../libraryItem";
-import { memoize } from "../search/memoize";
 import type { SearchResult } from "../search/searchFoods";
 import { convertTypedAmount, multiplyPortion } from "./convertTypedAmount";
 import type { MealLine, ParsedMealText } from "./mealLine";
@@ -50,11 +50,13 @@ function resolveAmount(part: MealPart, item: LibraryItem, options: MealTextOptio
     const isWholeTemplate = !part.amount || (part.amount.quantity === 1 && !part.amount.unit);
     return isWholeTemplate ? {} : { problem: "inconvertibleUnit" };
   }
-  const food =
-    item.type === "product" ? convertProductToFood(item.record) : convertRecipeToFood(item.record, options.lookup);
+  const food = convertItemToFood(item, options.lookup);
   if (part.amount) {
     const amount =
       convertTypedAmount(part.amount, food.portions, part.query) ?? convertToServings(part.amount, food.portions, item);
+    if (amount && amount.grams > LIMITS.maxGrams && Number.isFinite(amount.grams) && !part.amount.unit) {
+      return { problem: "missingUnit" };
+    }
     return amount ? validateAmount(amount, "typed") : { problem: "inconvertibleUnit" };
   }
   const lastAmount = options.getLastAmount(food.id);
@@ -85,10 +87,7 @@ export function parseMealText(text: string, options: MealTextOptions): ParsedMea
     return { kind: "calories", kcal };
   }
   // A partial match would be a silent guess: "almond flour" is neither almonds nor flour.
-  const findItems = memoize(
-    (query: string) => options.findItems(query).filter(item => !item.isPartialMatch),
-    new Map(),
-  );
+  const findItems = memoize((query: string) => options.findItems(query).filter(item => !item.isPartialMatch));
   const cachedOptions = { ...options, findItems };
   const parts = splitMealText(text, cachedOptions);
   const hasAmount = parts.some(part => part.amount);

@@ -1,5 +1,5 @@
 import type { CalendarDate } from "@/shared/lib/calendarDate";
-import { cacheByKey } from "../cacheByKey";
+import { memoize } from "@/shared/lib/memoize";
 import type { DateAmbiguity, DateOrder } from "../importFile";
 import { visitItems, type Task } from "../task";
 import type { CsvLayout } from "./layouts";
@@ -21,7 +21,7 @@ function getConventionalOrder(layout: CsvLayout, dateText: string): DateOrder | 
 
 /** Decides the order of day and month once for the table: by its dates, else by `chosenOrder`, else by convention. */
 export function* createDateReader({ rows, layout }: Table, chosenOrder: DateOrder | undefined): Task<DateReader> {
-  const getReadings = cacheByKey(parseDate);
+  const getReadings = memoize(parseDate);
   let provenOrder: DateOrder | undefined;
   let ambiguity: DateAmbiguity | undefined;
   yield* visitItems(rows, ({ cells: { date: dateText = "" } }) => {

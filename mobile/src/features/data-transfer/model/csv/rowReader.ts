@@ -2,9 +2,9 @@ import { getMealForTime, MEALS, USUAL_MEAL_TIMES } from "@/entities/diary";
 import { LIMITS } from "@/shared/api";
 import { i18n } from "@/shared/i18n";
 import type { TimeOfDay } from "@/shared/lib/localTime";
+import { memoize } from "@/shared/lib/memoize";
 import type { Nutrients } from "@/shared/lib/nutrients";
 import { truncateText } from "@/shared/lib/text";
-import { cacheByKey } from "../cacheByKey";
 import { normalizeKeyword } from "../entryIdentity";
 import type { CsvEntry, SkipReason } from "../importFile";
 import { ImportRefusalError } from "../refusal";
@@ -36,11 +36,11 @@ export function createRowReader(
   readDate: DateReader["readDate"],
 ): (row: TableRow) => CsvEntry | SkipReason {
   const decodeText = layout.isOwnExport ? unescapeCellText : cleanCellText;
-  const decodeName = cacheByKey(text => truncateText(decodeText(text), LIMITS.maxFoodNameLength));
-  const decodeLabel = cacheByKey(text => truncateText(decodeText(text), LIMITS.maxPortionLabelLength));
-  const getKeyword = cacheByKey(normalizeKeyword);
-  const getTime = cacheByKey(parseTime);
-  const findMeal = cacheByKey(text => MEALS.find(meal => [meal, `${meal}s`].includes(getKeyword(text))));
+  const decodeName = memoize((text: string) => truncateText(decodeText(text), LIMITS.maxFoodNameLength));
+  const decodeLabel = memoize((text: string) => truncateText(decodeText(text), LIMITS.maxPortionLabelLength));
+  const getKeyword = memoize(normalizeKeyword);
+  const getTime = memoize(parseTime);
+  const findMeal = memoize((text: string) => MEALS.find(meal => [meal, `${meal}s`].includes(getKeyword(text))));
   const usedIds = new Set<string>();
 
   function isDeleted(row: TableRow): boolean {

@@ -127,6 +127,7 @@ test.each([
   ["100 g desk lunch", "Desk lunch", "inconvertibleUnit"],
   ["0 eggs", "Egg", "amountOutOfRange"],
   ["1/0 eggs", "Egg", "amountOutOfRange"],
+  ["chicken breast 150", "Chicken breast, roasted", "missingUnit"],
   ["5001 g rice", "White rice, cooked", "amountOutOfRange"],
 ])("%j is marked: %j, %s", (text, name, problem) => {
   expect(summarizeLines(text)).toEqual([[name, problem]]);

@@ -1,16 +1,19 @@
 interface Cache<Key, Value> {
+  has(key: Key): boolean;
   get(key: Key): Value | undefined;
   set(key: Key, value: Value): unknown;
 }
 
+/** Returns a function that calls `compute` once per distinct key. The cache lives as long as that function. */
 export function memoize<Key, Value>(
   compute: (key: Key) => Value,
-  cache: NoInfer<Cache<Key, Value>>,
+  cache: NoInfer<Cache<Key, Value>> = new Map(),
 ): (key: Key) => Value {
   return key => {
-    const value = cache.get(key) ?? compute(key);
-    cache.set(key, value);
-    return value;
+    if (!cache.has(key)) {
+      cache.set(key, compute(key));
+    }
+    return cache.get(key) as Value;
   };
 }
 

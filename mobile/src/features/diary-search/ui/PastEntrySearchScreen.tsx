@@ -1,17 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useAccountSession } from "@/shared/context";
-import { AppText, closeScreen, EmptyState, IconButton, ListScreen, SearchField, space } from "@/shared/ui";
+import { AppList, AppText, closeScreen, EmptyState, IconButton, ListScreen, SearchField, space } from "@/shared/ui";
 import { createDiarySearch } from "../model/diarySearch";
 import { ResultRow } from "./ResultRow";
 import { SearchFilters, type FilterSelection } from "./SearchFilters";
 
 const NO_FILTERS: FilterSelection = { meals: [], period: "anyTime", dateRange: undefined };
 
-export function DiarySearchScreen(): ReactElement {
+export function PastEntrySearchScreen(): ReactElement {
   const { t } = useTranslation();
   const { store } = useAccountSession();
   const [text, setText] = useState("");
@@ -71,7 +70,7 @@ export function DiarySearchScreen(): ReactElement {
       }
     >
       <SearchFilters selection={selection} onChange={setSelection} />
-      <FlashList
+      <AppList
         // Each search starts at the top of a new list.
         key={JSON.stringify([query, selection])}
         data={entries}
@@ -83,9 +82,6 @@ export function DiarySearchScreen(): ReactElement {
         onEndReachedThreshold={1}
         ListFooterComponent={renderFooter()}
         ListFooterComponentStyle={styles.footer}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
     </ListScreen>

@@ -3,8 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, Logo, ScrollScreen, space, TextButton } from "@/shared/ui";
 
 const TALL_WINDOW_HEIGHT = 700;
+/** Keeps the submit button, which follows the last field, above the keyboard. */
+const SUBMIT_BUTTON_CLEARANCE = 170;
 
-interface AuthScreenProps {
+interface AccountFormFrameProps {
   title: string;
   subtitle: string;
   /** The way to the other screen, at the bottom. */
@@ -12,10 +14,10 @@ interface AuthScreenProps {
   children: ReactNode;
 }
 
-export function AuthScreen({ title, subtitle, alternative, children }: AuthScreenProps): ReactElement {
+export function AccountFormFrame({ title, subtitle, alternative, children }: AccountFormFrameProps): ReactElement {
   const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
   return (
-    <ScrollScreen>
+    <ScrollScreen keyboardClearance={SUBMIT_BUTTON_CLEARANCE}>
       <View style={[styles.content, isTallWindow && styles.tallContent]}>
         <Logo />
         <View style={styles.introduction}>
