@@ -2,7 +2,6 @@ export { findEntryItem, getCurrentAmount, getCurrentContent, hasDeletedItem } fr
 export { convertEntryToFood, createEntryContent, isLoggableAmount } from "./model/entryContent";
 export { findLibraryItem } from "./model/findLibraryItem";
 export {
-  calculateNutrients,
   calculateRecipeTotals,
   convertItemToFood,
   convertProductToFood,
@@ -17,7 +16,7 @@ export { getDisplayedFood } from "./model/foodReferences";
 export { describeEnergyDensity, describeLibraryItem } from "./model/itemDescriptions";
 export { appendNameSuffix } from "./model/itemNames";
 export type { FoodItem, LibraryItem } from "./model/libraryItem";
-export { createLibrarySearch, listOwnItems } from "./model/librarySearch";
+export { createLibrarySearch } from "./model/librarySearch";
 export { describeLoggingProblem, describeRecipeProblem, describeTemplateProblem } from "./model/loggingProblems";
 export { calculateServingNutrients, getServingsRules } from "./model/recipes";
 export { storeReferenceProducts } from "./model/referenceProducts";

@@ -1,4 +1,5 @@
 import { getProblemCode, isConnectionError } from "@/shared/api";
+import { NewerFormatError, StorageWriteError } from "@/shared/sync";
 import { en } from "./en";
 import { i18n } from "./i18n";
 
@@ -8,8 +9,14 @@ function isDescribedProblemCode(code: string | undefined): code is DescribedProb
   return code !== undefined && code in en.problems;
 }
 
-/** Returns the user's message for a failed API request. */
+/** Returns the user's message for a failed API request, or for a failure to store its result. */
 export function describeRequestError(error: unknown): string {
+  if (error instanceof NewerFormatError) {
+    return i18n.t("common.updateRequired");
+  }
+  if (error instanceof StorageWriteError) {
+    return i18n.t("common.saveFailed");
+  }
   const code = getProblemCode(error);
   if (isDescribedProblemCode(code)) {
     return i18n.t(`problems.${code}`);

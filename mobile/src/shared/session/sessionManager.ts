@@ -1,7 +1,7 @@
 import { createStore } from "zustand/vanilla";
 import type { User } from "@/shared/api";
 import { isObject, parseJson } from "@/shared/lib/json";
-import type { KeyValueStorage, Services } from "@/shared/services";
+import { DEVICE_STORAGE_ID, type KeyValueStorage, type Services } from "@/shared/services";
 import { NewerFormatError, openReplica, startSyncClient, type Replica, type SyncClientServices } from "@/shared/sync";
 import { openAccountConnection, type AccountConnection, type SessionEndReason } from "./accountConnection";
 import type { AccountSession, SessionManager, SessionState } from "./accountSession";
@@ -24,7 +24,7 @@ function isUser(value: unknown): value is User {
 
 export function createSessionManager(services: SessionServices): SessionManager {
   const { clock, createId } = services;
-  const deviceStorage = services.storage.openInstance("device");
+  const deviceStorage = services.storage.openInstance(DEVICE_STORAGE_ID);
   const credentialStore = createCredentialStore(services.sessionTokenStorage);
   const state = createStore<SessionState>(() => ({ session: undefined, endedSession: undefined }));
   let account: OpenAccount | undefined;

@@ -44,6 +44,12 @@ export interface RecordStore {
 
   /** Calls `listener` with the records of each local or pulled write. Returns the unsubscribe function. */
   subscribeToChanges(listener: (changes: readonly Change[]) => void): () => void;
+
+  /**
+   * Calls `listener` with each pulled page, unchanged records included, before its cursor is saved. A device's own
+   * changes come back in a pull too, so the listener sees every change at least once, even across a kill.
+   */
+  subscribeToPulls(listener: (changes: readonly Change[]) => void): () => void;
 }
 
 /** The device's storage refused a write, usually because it is full. */

@@ -12,7 +12,6 @@ export interface FailedChange {
 export interface SyncStatus {
   /** `unreachable` means that the device is online and the last attempt failed. It lasts until a sync succeeds. */
   connection: "connected" | "offline" | "unreachable";
-  isSyncing: boolean;
   pendingChangeCount: number;
   failedChanges: readonly FailedChange[];
   /** False on a new device until its first pull ends. Until then, goals and preferences are read-only. */

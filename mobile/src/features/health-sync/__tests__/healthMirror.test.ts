@@ -130,6 +130,17 @@ describe("edits", () => {
 
     expect(device.healthSink.getTotal("kcal")).toBe(60);
   });
+
+  test("a deletion whose notification a kill prevented is mirrored after the restart", async () => {
+    const device = await createMirroringDevice();
+    const entryIds = await logToast(device);
+    device.stopHealthSync();
+    deleteEntries(device.getSession(), entryIds);
+
+    await device.restartApp();
+
+    expect(device.healthSink.listSamples()).toEqual([]);
+  });
 });
 
 describe("failures", () => {

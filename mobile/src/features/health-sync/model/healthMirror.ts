@@ -105,7 +105,7 @@ export function startHealthMirror(
 
   const unsubscribeFunctions = [
     store.subscribeToChanges(queueChanges),
-    syncClient.status.subscribe(() => scheduleRun()),
+    store.subscribeToPulls(queueChanges),
     foregroundMonitor.subscribe(() => foregroundMonitor.isForeground() && void refreshAccess()),
   ];
   void refreshAccess();

@@ -34,6 +34,7 @@ export const common = {
   rangeError: "Enter {{min}} to {{max}}.",
   positiveRangeError: "Enter more than 0 and up to {{max}}.",
   saveFailed: "That couldn’t be saved. Free up some space on your phone and try again.",
+  updateRequired: "This diary was saved by a newer Dayplate. Update the app to open it.",
   connectionError: "Dayplate can’t be reached. Check your connection and try again.",
   unexpectedError: "Something went wrong. Try again in a moment.",
 } as const;

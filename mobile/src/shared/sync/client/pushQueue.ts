@@ -9,7 +9,7 @@ const RETRIED_STATUSES = [HttpStatusCode.Unauthorized, HttpStatusCode.RequestTim
 /** The statuses that a part of the body can cause, so that a smaller batch may pass. */
 const SPLIT_STATUSES = [HttpStatusCode.BadRequest, HttpStatusCode.PayloadTooLarge];
 
-function getRefusal(error: unknown): AxiosResponse<Problem | undefined> | undefined {
+function getClientErrorResponse(error: unknown): AxiosResponse<Problem | undefined> | undefined {
   const response = isAxiosError(error) ? error.response : undefined;
   const isClientError = response && response.status >= 400 && response.status < 500;
   return isClientError && !RETRIED_STATUSES.includes(response.status) ? response : undefined;
@@ -28,14 +28,14 @@ async function pushChanges(httpClient: AxiosInstance, changes: Change[]): Promis
       failureDetail: status === "applied" || status === "superseded" ? undefined : (problem?.detail ?? status),
     }));
   } catch (error) {
-    const refusal = getRefusal(error);
-    if (!refusal) {
+    const response = getClientErrorResponse(error);
+    if (!response) {
       throw error;
     }
-    if (changes.length > 1 && SPLIT_STATUSES.includes(refusal.status)) {
+    if (changes.length > 1 && SPLIT_STATUSES.includes(response.status)) {
       return undefined;
     }
-    return changes.map(() => ({ failureDetail: refusal.data?.detail ?? `HTTP status ${refusal.status}` }));
+    return changes.map(() => ({ failureDetail: response.data?.detail ?? `HTTP status ${response.status}` }));
   }
 }
 

@@ -34,7 +34,6 @@ export function startSyncClient(
   let deferredSyncTimer: ReturnType<typeof setTimeout> | undefined;
   let disconnectLiveUpdates: (() => void) | undefined;
   let failureCount = 0;
-  let isSyncing = false;
   let isThrottled = false;
   let isStopped = false;
   const status = createStore(computeStatus);
@@ -44,7 +43,6 @@ export function startSyncClient(
     const onlineConnection = failureCount > 0 ? "unreachable" : "connected";
     return {
       connection: networkMonitor.isOnline() ? onlineConnection : "offline",
-      isSyncing,
       pendingChangeCount: replica.getQueueLength(),
       failedChanges: replica.listFailedChanges(),
       hasCompletedFirstPull,
@@ -82,8 +80,6 @@ export function startSyncClient(
     if (isThrottled || !networkMonitor.isOnline()) {
       return;
     }
-    isSyncing = true;
-    publishStatus();
     try {
       await synchronizeReplica(replica, httpClient, publishStatus);
       replica.updateProgress({ lastSyncedAtMs: clock.now() });
@@ -95,7 +91,6 @@ export function startSyncClient(
       failureCount = networkMonitor.isOnline() ? failureCount + 1 : 0;
       scheduleNextAttempt(retryAfterMs + getBackoffMs(failureCount));
     }
-    isSyncing = false;
     publishStatus();
   }
 

@@ -4,7 +4,10 @@ import type { AccountStorage } from "./accountStorage";
 import { RECORD_LAYOUTS } from "./recordLayouts";
 import { openRecordTable, type MergeRule, type RecordTable } from "./recordTable";
 
-export type RecordReader = Omit<RecordStore, "state" | "saveChanges" | "mergeChanges" | "subscribeToChanges">;
+export type RecordReader = Omit<
+  RecordStore,
+  "state" | "saveChanges" | "mergeChanges" | "subscribeToChanges" | "subscribeToPulls"
+>;
 
 /** The tables of all record types. It knows nothing of the queue or the server. */
 interface RecordDatabase {

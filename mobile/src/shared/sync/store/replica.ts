@@ -16,6 +16,7 @@ import { createNextVersions, isLaterVersion, normalizeChange, shouldAcceptServer
 export function openReplica(instance: KeyValueStorage, clock: Clock): Replica {
   let syncListener: Parameters<Replica["setSyncListener"]>[0] | undefined;
   const changeListeners = new Set<(changes: readonly Change[]) => void>();
+  const pullListeners = new Set<(changes: readonly Change[]) => void>();
   const state = createStore(() => ({ revision: 0 }));
   const storage = openAccountStorage(instance, () => syncListener?.onCorruption());
   const { recoveryTasks } = storage;
@@ -127,13 +128,20 @@ export function openReplica(instance: KeyValueStorage, clock: Clock): Replica {
         changeListeners.add(listener);
         return () => changeListeners.delete(listener);
       },
+      subscribeToPulls(listener) {
+        pullListeners.add(listener);
+        return () => pullListeners.delete(listener);
+      },
     },
     recoveryTasks,
     getQueueLength: queue.getLength,
     listFailedChanges: failureList.listFailures,
     readBatch: queue.readBatch,
     settleBatch,
-    storeServerChanges: changes => publishChanges(mergeServerChanges(changes)),
+    storeServerChanges(changes) {
+      publishChanges(mergeServerChanges(changes));
+      pullListeners.forEach(listener => callListener(() => listener(changes)));
+    },
     requeueChanges(changes) {
       queue.appendChanges(changes);
       queue.markStored();
