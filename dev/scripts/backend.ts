@@ -5,7 +5,7 @@ import { API_DIRECTORY, CACHE_DIRECTORY, ROOT_DIRECTORY, type Environment } from
 import { findFreePort, LOOPBACK_HOST } from "./ports";
 import type { ProcessSupervisor } from "./processes";
 
-const SERVER_EXECUTABLE = path.join(CACHE_DIRECTORY, "dayplate-server");
+export const SERVER_EXECUTABLE = path.join(CACHE_DIRECTORY, "dayplate-server");
 const MAILDEV_SCRIPT = path.join(ROOT_DIRECTORY, "node_modules/.bin/maildev");
 
 interface BackendOptions {

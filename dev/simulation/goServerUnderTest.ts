@@ -1,15 +1,13 @@
 import { execFile } from "node:child_process";
 import { randomBytes } from "node:crypto";
-import path from "node:path";
 import { promisify } from "node:util";
 import axios from "axios";
 import { Client } from "pg";
-import { CACHE_DIRECTORY, readEnvironment, type Variables } from "../scripts/environment";
+import { SERVER_EXECUTABLE } from "../scripts/backend";
+import { readEnvironment, type Variables } from "../scripts/environment";
 import { LOOPBACK_HOST } from "../scripts/ports";
 import { startTestServer, type TestServer } from "../scripts/testServer";
 import type { ServerUnderTest } from "./world";
-
-const SERVER_EXECUTABLE = path.join(CACHE_DIRECTORY, "dayplate-server");
 
 /** Has no `openWebSocket`, because a real socket's timing would make a seed unrepeatable. */
 export interface GoServerUnderTest extends Omit<ServerUnderTest, "openWebSocket"> {

@@ -4,7 +4,7 @@ import { runSimulation } from "./runSimulation";
 /** Resolves the exit code. It stops at the first seed that fails. */
 async function runSeeds(firstSeed: number, lastSeed: number): Promise<number> {
   if (!Number.isInteger(firstSeed) || !Number.isInteger(lastSeed) || lastSeed < firstSeed) {
-    console.error("Usage: runSeeds.ts FIRST_SEED [LAST_SEED], as integers in ascending order.");
+    console.error("Usage: npm run simulate -- FIRST_SEED [LAST_SEED], as integers in ascending order.");
     return 2;
   }
   for (let seed = firstSeed; seed <= lastSeed; seed += 1) {

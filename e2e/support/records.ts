@@ -29,15 +29,6 @@ export const buildPreferences = defineBuilder("preferences", () => ({
   healthSyncEnabled: false,
 }));
 
-export const buildGoals = defineBuilder("goals", () => ({
-  id: HISTORY_START_DATE,
-  kcal: 2000,
-  proteinG: 120,
-  fatG: 65,
-  carbsG: 230,
-  waterMl: 2000,
-}));
-
 export const buildProduct = defineBuilder("product", () => ({
   name: "Granola",
   kcal100: 400,
