@@ -26,8 +26,9 @@ import (
 )
 
 const (
-	bcryptCost    = 11
-	purgeSchedule = "@hourly"
+	bcryptCost           = 11
+	purgeSchedule        = "@hourly"
+	sessionCheckInterval = 5 * time.Minute
 )
 
 func main() {
@@ -67,11 +68,12 @@ func resetEpoch(ctx context.Context, settings config.Config, logger *slog.Logger
 
 func serveAPI(ctx context.Context, settings config.Config, logger *slog.Logger) error {
 	instance, err := server.New(ctx, server.Options{
-		Config:        settings,
-		Logger:        logger,
-		Now:           time.Now,
-		BcryptCost:    bcryptCost,
-		PurgeSchedule: purgeSchedule,
+		Config:               settings,
+		Logger:               logger,
+		Now:                  time.Now,
+		BcryptCost:           bcryptCost,
+		PurgeSchedule:        purgeSchedule,
+		SessionCheckInterval: sessionCheckInterval,
 	})
 	if err != nil {
 		return err

@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"crypto/tls"
 	"io"
 	"net"
 	"net/mail"
@@ -8,6 +9,7 @@ import (
 	"slices"
 	"sync"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 )
 
@@ -23,16 +25,31 @@ type Inbox struct {
 	rejectsNextMail  bool
 }
 
+// InboxOptions configures TLS and authentication. The zero value disables both.
+type InboxOptions struct {
+	// TLSConfig enables STARTTLS, or implicit TLS if UsesImplicitTLS is set. A login then requires TLS.
+	TLSConfig       *tls.Config
+	UsesImplicitTLS bool
+	// A non-empty Username makes a PLAIN login mandatory.
+	Username string
+	Password string
+}
+
 // StartInbox listens on a free loopback port.
-func StartInbox() (*Inbox, error) {
+func StartInbox(options InboxOptions) (*Inbox, error) {
 	listener, err := ListenOnLoopback()
 	if err != nil {
 		return nil, err
 	}
+	if options.UsesImplicitTLS {
+		listener = tls.NewListener(listener, options.TLSConfig)
+	}
 	inbox := &Inbox{Port: listener.Addr().(*net.TCPAddr).Port, codesByRecipient: map[string][]string{}}
 	inbox.server = smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &smtpSession{inbox: inbox}, nil
+		return &smtpSession{inbox: inbox, options: options}, nil
 	}))
+	inbox.server.TLSConfig = options.TLSConfig
+	inbox.server.AllowInsecureAuth = options.TLSConfig == nil
 	go func() { _ = inbox.server.Serve(listener) }()
 	return inbox, nil
 }
@@ -57,13 +74,32 @@ func (i *Inbox) RejectNextMail() {
 }
 
 type smtpSession struct {
-	inbox     *Inbox
-	recipient string
+	inbox           *Inbox
+	options         InboxOptions
+	isAuthenticated bool
+	recipient       string
 }
 
-func (s *smtpSession) Reset()                               {}
-func (s *smtpSession) Logout() error                        { return nil }
-func (s *smtpSession) Mail(string, *smtp.MailOptions) error { return nil }
+func (s *smtpSession) Reset()                   {}
+func (s *smtpSession) Logout() error            { return nil }
+func (s *smtpSession) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (s *smtpSession) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, username, password string) error {
+		s.isAuthenticated = username == s.options.Username && password == s.options.Password
+		if !s.isAuthenticated {
+			return smtp.ErrAuthFailed
+		}
+		return nil
+	}), nil
+}
+
+func (s *smtpSession) Mail(string, *smtp.MailOptions) error {
+	if s.options.Username != "" && !s.isAuthenticated {
+		return smtp.ErrAuthRequired
+	}
+	return nil
+}
 
 func (s *smtpSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	s.inbox.mutex.Lock()

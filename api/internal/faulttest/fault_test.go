@@ -106,7 +106,7 @@ func waitForIncrease(ctx context.Context, t *testing.T, counter *atomic.Int64, a
 
 func TestCrashesLoseNoAcknowledgedChangeAndNoSession(t *testing.T) {
 	postgres, redis := startPostgres(t), startRedis(t)
-	inbox, err := apitest.StartInbox()
+	inbox, err := apitest.StartInbox(apitest.InboxOptions{})
 	require.NoError(t, err)
 	defer inbox.Close()
 	variables := apitest.NewVariables(postgres.url, redis.url, inbox)

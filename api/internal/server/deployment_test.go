@@ -39,7 +39,7 @@ type instance struct {
 type serverOption func(*server.Options)
 
 func createDeployment() (*deployment, error) {
-	inbox, err := apitest.StartInbox()
+	inbox, err := apitest.StartInbox(apitest.InboxOptions{})
 	if err != nil {
 		return nil, err
 	}
@@ -83,11 +83,12 @@ func (d *deployment) launchInstance(overrides ...serverOption) (instance, error)
 		return instance{}, err
 	}
 	options := server.Options{
-		Config:        settings,
-		Logger:        slog.New(slog.DiscardHandler),
-		Now:           func() time.Time { return time.UnixMilli(d.unixMilli.Load()) },
-		BcryptCost:    bcrypt.MinCost,
-		PurgeSchedule: "@every 1h",
+		Config:               settings,
+		Logger:               slog.New(slog.DiscardHandler),
+		Now:                  func() time.Time { return time.UnixMilli(d.unixMilli.Load()) },
+		BcryptCost:           bcrypt.MinCost,
+		PurgeSchedule:        "@every 1h",
+		SessionCheckInterval: time.Hour,
 	}
 	for _, override := range overrides {
 		override(&options)

@@ -1,13 +1,20 @@
 package server_test
 
 import (
+	"context"
 	"net/http"
+	"strings"
+	"sync"
 	"testing"
+	"time"
 
 	"github.com/gorilla/websocket"
+	"github.com/jackc/pgx/v5"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"dayplate/api/internal/apitest"
+	"dayplate/api/internal/server"
 )
 
 const closeCodeUnauthorized = 4401
@@ -41,6 +48,10 @@ func requireCloseCode(t *testing.T, expectedCode int, socket apitest.Socket) {
 	t.Helper()
 	_, err := socket.ReadCursor()
 	require.True(t, websocket.IsCloseError(err, expectedCode), "expected close code %d, got %v", expectedCode, err)
+}
+
+func shortenSessionCheckInterval(options *server.Options) {
+	options.SessionCheckInterval = 10 * time.Millisecond
 }
 
 func TestEachPushNotifiesSocketsOnBothInstancesOnce(t *testing.T) {
@@ -78,6 +89,54 @@ func TestLogoutClosesOnlySocketsOfThatSession(t *testing.T) {
 
 	requireCloseCode(t, closeCodeUnauthorized, socket)
 	requirePushNotifies(t, otherDevice, otherSocket)
+}
+
+func TestPeriodicCheckClosesOnlySocketWithExpiredToken(t *testing.T) {
+	t.Parallel()
+	deployment := newDeployment(t)
+	user := signUp(t, deployment.startInstance(t, shortenSessionCheckInterval))
+	deployment.advanceClock(89 * day)
+	otherDevice := logIn(t, user)
+	socket, otherSocket := openSocket(t, user), openSocket(t, otherDevice)
+
+	deployment.advanceClock(2 * day)
+
+	requireCloseCode(t, closeCodeUnauthorized, socket)
+	requirePushNotifies(t, otherDevice, otherSocket)
+}
+
+// sessionLookupTracer is a pgx.QueryTracer that is called after each session lookup.
+type sessionLookupTracer func()
+
+type querySQLKey struct{}
+
+func (sessionLookupTracer) TraceQueryStart(
+	ctx context.Context, _ *pgx.Conn, query pgx.TraceQueryStartData,
+) context.Context {
+	return context.WithValue(ctx, querySQLKey{}, query.SQL)
+}
+
+func (callback sessionLookupTracer) TraceQueryEnd(ctx context.Context, _ *pgx.Conn, _ pgx.TraceQueryEndData) {
+	if strings.Contains(ctx.Value(querySQLKey{}).(string), "FROM sessions") {
+		callback()
+	}
+}
+
+func TestRevocationDuringAuthenticationClosesSocket(t *testing.T) {
+	t.Parallel()
+	deployment := newDeployment(t)
+	revokeSessions := sync.OnceFunc(func() {
+		assert.NoError(t, apitest.ExecuteSQL(t.Context(), deployment.storage.DatabaseURL, "DELETE FROM sessions"))
+	})
+	user := signUp(t, deployment.startInstance(t, func(options *server.Options) {
+		options.Config.Database.Tracer = sessionLookupTracer(revokeSessions)
+	}))
+
+	socket, err := user.OpenSocket()
+
+	require.NoError(t, err)
+	defer socket.Close()
+	requireCloseCode(t, closeCodeUnauthorized, socket)
 }
 
 func TestSocketWithInvalidTokenIsClosed(t *testing.T) {

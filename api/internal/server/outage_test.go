@@ -90,6 +90,18 @@ func TestInstanceStartedWithoutRedisSubscribesLater(t *testing.T) {
 	requirePushNotifies(t, user, socket)
 }
 
+func TestLogoutClosesSocketOnInstanceWithoutRedis(t *testing.T) {
+	t.Parallel()
+	deployment, dialer := newDeployment(t), &faultyDialer{isDown: true}
+	user := signUp(t, deployment.startInstance(t))
+	second := deployment.startInstance(t, dialer.interceptRedis, shortenSessionCheckInterval)
+	socket := openSocket(t, switchInstance(user, second))
+
+	requireStatus(t, http.StatusNoContent, sendPost(t, user, "/auth/logout", nil))
+
+	requireCloseCode(t, closeCodeUnauthorized, socket)
+}
+
 func TestPostgresOutageIsUnavailableAndSignsNobodyOut(t *testing.T) {
 	t.Parallel()
 	dialer := &faultyDialer{}

@@ -36,6 +36,8 @@ type Options struct {
 	BcryptCost int
 	// PurgeSchedule is a cron expression.
 	PurgeSchedule string
+	// SessionCheckInterval is the interval at which each WebSocket verifies its session.
+	SessionCheckInterval time.Duration
 }
 
 // Server is one instance of the API.
@@ -95,8 +97,13 @@ func New(ctx context.Context, options Options) (*Server, error) {
 	records := recordsync.NewStore(db)
 	shares := share.NewStore(db, options.Now)
 
-	socketOrigins := append([]string{settings.PublicURL}, settings.CORSAllowedOrigins...)
-	s.sockets = syncevents.NewHandler(s.broker, accounts, records, socketOrigins)
+	s.sockets = syncevents.NewHandler(syncevents.Options{
+		Broker:               s.broker,
+		Accounts:             accounts,
+		Records:              records,
+		AllowedOrigins:       append([]string{settings.PublicURL}, settings.CORSAllowedOrigins...),
+		SessionCheckInterval: options.SessionCheckInterval,
+	})
 	s.httpServer = httpserver.New(httpserver.Options{
 		Config:     settings,
 		Logger:     options.Logger,

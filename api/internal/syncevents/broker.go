@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"log/slog"
 	"sync"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/redis/go-redis/v9"
@@ -12,7 +13,12 @@ import (
 	"dayplate/api/internal/recordsync"
 )
 
-const outboxCapacity = 4096
+const (
+	outboxCapacity = 4096
+	// flushInterval bounds the rate of Redis messages, each of which every instance receives.
+	flushInterval  = 25 * time.Millisecond
+	publishTimeout = 2 * time.Second
+)
 
 type event struct {
 	UserID       uuid.UUID         `json:"userId"`
@@ -67,7 +73,8 @@ func (b *Broker) publishEvent(published event) {
 	}
 }
 
-// Run exchanges events with Redis until ctx is canceled. The Redis client reconnects and resubscribes by itself.
+// Run exchanges events with Redis until ctx is canceled, and then publishes the pending ones. The Redis client
+// reconnects and resubscribes by itself.
 func (b *Broker) Run(ctx context.Context) error {
 	pubSub := b.redis.Subscribe(ctx, b.channelName)
 	var receiver sync.WaitGroup
@@ -77,28 +84,39 @@ func (b *Broker) Run(ctx context.Context) error {
 			b.receiveBatch(message.Payload)
 		}
 	})
+	flushes := time.Tick(flushInterval)
 	for {
 		select {
-		case first := <-b.outbox:
-			if err := b.sendBatch(ctx, first); err != nil {
-				b.logger.Warn("publish sync events", "error", err)
-			}
+		case <-flushes:
+			b.flushOutbox()
 		case <-ctx.Done():
+			b.flushOutbox()
 			return pubSub.Close()
 		}
 	}
 }
 
-// sendBatch publishes first and the rest of the outbox as one message.
-func (b *Broker) sendBatch(ctx context.Context, first event) error {
-	batch := eventBatch{InstanceID: b.instanceID, Events: []event{first}}
+// flushOutbox publishes the pending events, if there are any, as one message.
+func (b *Broker) flushOutbox() {
+	batch := eventBatch{InstanceID: b.instanceID}
 	for range len(b.outbox) {
 		batch.Events = append(batch.Events, <-b.outbox)
 	}
+	if len(batch.Events) == 0 {
+		return
+	}
+	if err := b.sendBatch(batch); err != nil {
+		b.logger.Warn("publish sync events", "error", err)
+	}
+}
+
+func (b *Broker) sendBatch(batch eventBatch) error {
 	payload, err := json.Marshal(batch)
 	if err != nil {
 		return err
 	}
+	ctx, cancel := context.WithTimeout(context.Background(), publishTimeout)
+	defer cancel()
 	return b.redis.Publish(ctx, b.channelName, payload).Err()
 }
 

@@ -26,26 +26,38 @@ const (
 	socketBufferBytes = 256
 )
 
-// Handler serves /sync/events.
-type Handler struct {
-	hub            *hub
-	accounts       *account.Service
-	records        *recordsync.Store
-	allowedOrigins []string
-	shutdown       chan struct{}
-	openSockets    sync.WaitGroup
+// Options holds the dependencies of a Handler.
+type Options struct {
+	Broker   *Broker
+	Accounts *account.Service
+	Records  *recordsync.Store
+	// AllowedOrigins lists the accepted browser origins. Native clients are always accepted.
+	AllowedOrigins []string
+	// SessionCheckInterval bounds how long a socket outlives its token's expiry, or a revocation that was published
+	// while Redis was unreachable.
+	SessionCheckInterval time.Duration
 }
 
-// NewHandler returns a Handler that accepts browsers from allowedOrigins, and native clients.
-func NewHandler(
-	broker *Broker, accounts *account.Service, records *recordsync.Store, allowedOrigins []string,
-) *Handler {
+// Handler serves /sync/events.
+type Handler struct {
+	hub                  *hub
+	accounts             *account.Service
+	records              *recordsync.Store
+	allowedOrigins       []string
+	sessionCheckInterval time.Duration
+	shutdown             chan struct{}
+	openSockets          sync.WaitGroup
+}
+
+// NewHandler returns a Handler without open sockets.
+func NewHandler(options Options) *Handler {
 	return &Handler{
-		hub:            broker.hub,
-		accounts:       accounts,
-		records:        records,
-		allowedOrigins: allowedOrigins,
-		shutdown:       make(chan struct{}),
+		hub:                  options.Broker.hub,
+		accounts:             options.Accounts,
+		records:              options.Records,
+		allowedOrigins:       options.AllowedOrigins,
+		sessionCheckInterval: options.SessionCheckInterval,
+		shutdown:             make(chan struct{}),
 	}
 }
 
@@ -67,7 +79,7 @@ func (h *Handler) SubscribeToSyncEvents(c echo.Context) error {
 	}
 	h.openSockets.Go(func() {
 		defer h.hub.removeSubscription(client.subscription)
-		closeConnection(connection, client.forwardEvents(h.shutdown))
+		closeConnection(connection, client.forwardEvents(h.shutdown, h.sessionCheckInterval))
 	})
 	return nil
 }
@@ -116,18 +128,27 @@ func (h *Handler) authenticateSocket(ctx context.Context, connection *websocket.
 	if err != nil {
 		return nil, err
 	}
-	// Subscribing before the head is read leaves no interval in which a push is missed.
 	subscription := h.hub.addSubscription(caller.UserID)
 	client := &socket{connection: connection, subscription: subscription, accounts: h.accounts, token: token}
-	head, err := h.records.GetHead(ctx, caller.UserID)
-	if err == nil {
-		err = client.sendCursor(head)
-	}
-	if err != nil {
+	if err := h.sendFirstEvent(ctx, client); err != nil {
 		h.hub.removeSubscription(subscription)
 		return nil, err
 	}
 	return client, nil
+}
+
+// sendFirstEvent reads the session and the head after client has subscribed, which leaves no interval in which a
+// revocation or a push is missed.
+func (h *Handler) sendFirstEvent(ctx context.Context, client *socket) error {
+	caller, err := h.accounts.Authenticate(ctx, client.token)
+	if err != nil {
+		return err
+	}
+	head, err := h.records.GetHead(ctx, caller.UserID)
+	if err != nil {
+		return err
+	}
+	return client.sendCursor(head)
 }
 
 func readToken(connection *websocket.Conn) (string, error) {

@@ -20,8 +20,6 @@ const (
 	writeTimeout = 10 * time.Second
 	pingInterval = 30 * time.Second
 	pongTimeout  = 75 * time.Second
-	// The periodic check covers token expiry, and revocations that were published while Redis was unreachable.
-	sessionCheckInterval = 5 * time.Minute
 )
 
 // socket is an authenticated connection.
@@ -34,7 +32,7 @@ type socket struct {
 
 // forwardEvents is the connection's only writer. It runs until the client disconnects, the session ends or shutdown
 // is closed, and returns the close code.
-func (s *socket) forwardEvents(shutdown <-chan struct{}) int {
+func (s *socket) forwardEvents(shutdown <-chan struct{}, sessionCheckInterval time.Duration) int {
 	readErrors := make(chan error, 1)
 	go func() { readErrors <- s.discardMessages() }()
 	pings := time.Tick(pingInterval)
