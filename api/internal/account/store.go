@@ -80,9 +80,10 @@ func (s store) createSession(ctx context.Context, newSession session) error {
 	return s.db.WithContext(ctx).Create(&newSession).Error
 }
 
+// hasSession runs for every authenticated request, so it reads only the row count.
 func (s store) hasSession(ctx context.Context, sessionID uuid.UUID) (bool, error) {
-	_, found, err := findOne[session](s.db.WithContext(ctx).Where("id = ?", sessionID))
-	return found, err
+	result := s.db.WithContext(ctx).Exec("SELECT 1 FROM sessions WHERE id = ?", sessionID)
+	return result.RowsAffected > 0, result.Error
 }
 
 // updateSessionExpiry returns errUnauthorized if the session was revoked.

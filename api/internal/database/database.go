@@ -39,7 +39,7 @@ func Open(ctx context.Context, config *pgx.ConnConfig, maxConnections int) (*gor
 	if config.ConnectTimeout == 0 {
 		config.ConnectTimeout = defaultConnectTimeout
 	}
-	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerUUIDCodec))
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxLifetime(maxConnectionLifetime)
 	if err := applyMigrations(ctx, pool); err != nil {
@@ -65,10 +65,13 @@ func Close(db *gorm.DB) error {
 	return pool.Close()
 }
 
-// registerUUIDCodec makes pgx send a uuid.UUID in binary, instead of formatting and parsing it for every parameter.
-func registerUUIDCodec(_ context.Context, connection *pgx.Conn) error {
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
+	// pgx then sends a uuid.UUID in binary, instead of formatting and parsing it for every parameter.
 	pgxuuid.Register(connection.TypeMap())
-	return nil
+	// If this host fails during a push, PostgreSQL would hold the user's row lock until TCP keepalive detects the
+	// failure, by default after two hours. The value exceeds the request timeout.
+	_, err := connection.Exec(ctx, "SET idle_in_transaction_session_timeout = '1min'")
+	return err
 }
 
 func applyMigrations(ctx context.Context, pool *sql.DB) error {

@@ -1,6 +1,9 @@
 package httpserver
 
 import (
+	"context"
+	"crypto/rand"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -34,12 +37,31 @@ func getBearerToken(request *http.Request) string {
 	return token
 }
 
+// assignRequestID ignores the request's own X-Request-Id, which Echo's middleware would copy to the log.
+func assignRequestID(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		c.Response().Header().Set(echo.HeaderXRequestID, rand.Text())
+		return next(c)
+	}
+}
+
+// reportDisconnection returns 408 for a request that failed after its client closed the connection. A canceled query
+// would otherwise be logged as a 503, and a truncated body would get a 400, which clients do not retry.
+func reportDisconnection(next echo.HandlerFunc) echo.HandlerFunc {
+	return func(c echo.Context) error {
+		err := next(c)
+		if err != nil && errors.Is(c.Request().Context().Err(), context.Canceled) && convertError(err) != errInternal {
+			return newInvalidRequest(http.StatusRequestTimeout, "connection was closed or timed out")
+		}
+		return err
+	}
+}
+
 // logRequests logs the route pattern instead of the URL, which can hold a share code. It omits the text of client
 // errors, which can quote the request.
 func logRequests(logger *slog.Logger) echo.MiddlewareFunc {
 	return middleware.RequestLoggerWithConfig(middleware.RequestLoggerConfig{
 		HandleError:  true,
-		LogRequestID: true,
 		LogMethod:    true,
 		LogRoutePath: true,
 		LogLatency:   true,
@@ -47,7 +69,7 @@ func logRequests(logger *slog.Logger) echo.MiddlewareFunc {
 		LogValuesFunc: func(c echo.Context, values middleware.RequestLoggerValues) error {
 			level := slog.LevelInfo
 			attributes := []slog.Attr{
-				slog.String("requestId", values.RequestID),
+				slog.String("requestId", c.Response().Header().Get(echo.HeaderXRequestID)),
 				slog.String("method", values.Method),
 				slog.String("route", values.RoutePath),
 				slog.Int("status", c.Response().Status),

@@ -39,9 +39,10 @@ type Options struct {
 // New returns a server that is not listening yet.
 func New(options Options) *http.Server {
 	router := echo.New()
+	router.Binder = jsonBinder{}
 	router.HTTPErrorHandler = writeProblem
 	router.IPExtractor = newIPExtractor(options.Config.TrustedProxies)
-	router.Use(middleware.RequestID(), logRequests(options.Logger), recoverPanics(), setResponseHeaders)
+	router.Use(assignRequestID, logRequests(options.Logger), recoverPanics(), setResponseHeaders)
 	// Echo's CORS middleware treats an empty list as "*".
 	if origins := options.Config.CORSAllowedOrigins; len(origins) > 0 {
 		router.Use(middleware.CORSWithConfig(middleware.CORSConfig{
@@ -50,7 +51,7 @@ func New(options Options) *http.Server {
 			MaxAge:        int(preflightMaxAge.Seconds()),
 		}))
 	}
-	router.Use(middleware.BodyLimit(maxBodySize), middleware.ContextTimeout(requestTimeout))
+	router.Use(middleware.BodyLimit(maxBodySize), middleware.ContextTimeout(requestTimeout), reportDisconnection)
 
 	router.GET("/sync/events", options.SyncEvents)
 	openapi.RegisterHandlersWithOptions(router, openapi.NewStrictHandler(options.Operations, nil),

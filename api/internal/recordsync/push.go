@@ -13,6 +13,9 @@ import (
 	"dayplate/api/internal/problem"
 )
 
+// maxResultBytes is far above the size of one record, so a client that splits its batch after a 413 makes progress.
+const maxResultBytes = 4 << 20
+
 // errNothingApplied rolls back the version reservation, so that a repeated push leaves the cursor unchanged.
 var errNothingApplied = errors.New("no change was applied")
 
@@ -35,27 +38,16 @@ func (s *Store) applyChanges(ctx context.Context, ownerID uuid.UUID, changes []c
 			return err
 		}
 		results, lastAppliedIndexes := resolveChanges(changes, records)
+		if err := checkResultSize(results); err != nil {
+			return err
+		}
 		outcome.results = results
 		if len(lastAppliedIndexes) == 0 {
 			return errNothingApplied
 		}
 		outcome.newHead = &head
-
 		firstVersion := head.Version - int64(len(changes)) + 1
-		rowsByType := map[openapi.RecordType][]anyRow{}
-		for key, index := range lastAppliedIndexes {
-			appliedRow, err := newRow(ownerID, firstVersion+int64(index), changes[index].record)
-			if err != nil {
-				return err
-			}
-			rowsByType[key.recordType] = append(rowsByType[key.recordType], appliedRow)
-		}
-		for recordType, rows := range rowsByType {
-			if err := tables[recordType].upsertRows(tx, rows); err != nil {
-				return fmt.Errorf("upsert %s records: %w", recordType, err)
-			}
-		}
-		return nil
+		return upsertChanges(tx, ownerID, firstVersion, changes, lastAppliedIndexes)
 	})
 	if errors.Is(err, errNothingApplied) {
 		return outcome, nil
@@ -105,6 +97,46 @@ func resolveChanges(
 		}
 	}
 	return results, lastAppliedIndexes
+}
+
+// checkResultSize returns payload_too_large if the records in results exceed maxResultBytes. The request's size does
+// not bound them, because a change of a few bytes can return a large stored record.
+func checkResultSize(results []openapi.PushResult) error {
+	byteCount := 0
+	for _, result := range results {
+		if result.Record == nil {
+			continue
+		}
+		encoded, err := json.Marshal(result.Record)
+		if err != nil {
+			return err
+		}
+		if byteCount += len(encoded); byteCount > maxResultBytes {
+			return problem.New(openapi.ProblemCodePayloadTooLarge,
+				"stored records in results exceed %d bytes; send fewer changes", maxResultBytes)
+		}
+	}
+	return nil
+}
+
+// upsertChanges stores the changes at indexes. Each gets the version firstVersion plus its index.
+func upsertChanges(
+	tx *gorm.DB, ownerID uuid.UUID, firstVersion int64, changes []change, indexes map[recordKey]int,
+) error {
+	rowsByType := map[openapi.RecordType][]anyRow{}
+	for key, index := range indexes {
+		appliedRow, err := newRow(ownerID, firstVersion+int64(index), changes[index].record)
+		if err != nil {
+			return err
+		}
+		rowsByType[key.recordType] = append(rowsByType[key.recordType], appliedRow)
+	}
+	for recordType, rows := range rowsByType {
+		if err := tables[recordType].upsertRows(tx, rows); err != nil {
+			return fmt.Errorf("upsert %s records: %w", recordType, err)
+		}
+	}
+	return nil
 }
 
 func newRow(ownerID uuid.UUID, version int64, record openapi.Record) (anyRow, error) {

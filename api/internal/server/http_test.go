@@ -1,10 +1,12 @@
 package server_test
 
 import (
+	"bufio"
 	"bytes"
 	"fmt"
 	"io"
 	"log/slog"
+	"net"
 	"net/http"
 	"strings"
 	"testing"
@@ -56,6 +58,35 @@ func TestBodyLimitAppliesWithoutContentLength(t *testing.T) {
 	require.NoError(t, err)
 	defer response.Body.Close()
 	require.Equal(t, http.StatusRequestEntityTooLarge, response.StatusCode)
+}
+
+func TestBodyMustBeJSON(t *testing.T) {
+	t.Parallel()
+	client := sharedServer
+	client.Header = http.Header{"Content-Type": {"application/xml"}}
+	body := fmt.Appendf(nil, "<a><Email>%s</Email><Password>%s</Password></a>", apitest.GenerateEmail(), apitest.Password)
+
+	requireProblem(t, http.StatusUnsupportedMediaType, "invalid_request", sendPost(t, client, "/auth/signup", body))
+}
+
+func TestInterruptedUploadGetsRetryableStatus(t *testing.T) {
+	t.Parallel()
+	request := newStreamedPush(t, signUp(t, sharedServer), strings.NewReader(`{"changes":[]}`))
+	var encoded bytes.Buffer
+	require.NoError(t, request.Write(&encoded))
+	truncated, _, _ := bytes.Cut(encoded.Bytes(), []byte("]}"))
+	connection, err := net.Dial("tcp", request.URL.Host)
+	require.NoError(t, err)
+	defer connection.Close()
+
+	_, err = connection.Write(truncated)
+	require.NoError(t, err)
+	require.NoError(t, connection.(*net.TCPConn).CloseWrite())
+
+	response, err := http.ReadResponse(bufio.NewReader(connection), request)
+	require.NoError(t, err)
+	defer response.Body.Close()
+	require.Equal(t, http.StatusRequestTimeout, response.StatusCode)
 }
 
 func TestAuthRateLimitIsSharedByEndpointsAndIgnoresUntrustedHeader(t *testing.T) {
@@ -125,6 +156,7 @@ func TestLogHoldsNoTokenCodeEmailOrDiaryContent(t *testing.T) {
 	user := signUp(t, deployment.startInstance(t, func(options *server.Options) {
 		options.Logger = slog.New(slog.NewJSONHandler(&output, &slog.HandlerOptions{Level: slog.LevelDebug}))
 	}))
+	user.Header = http.Header{"X-Request-Id": {user.User.Email}}
 	entry := apitest.NewDiaryEntry()
 	pushChanges(t, user, entry, entry.WithFields(object{"grams": -1}))
 	link := createShare(t, user, newTemplateShareRequest())

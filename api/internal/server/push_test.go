@@ -208,6 +208,20 @@ func TestPushLimitIs500Changes(t *testing.T) {
 	require.NoError(t, user.PushChanges(changes[:500]...))
 }
 
+func TestPushWithResultsAbove4MiBIsTooLargeAndStoresNothing(t *testing.T) {
+	t.Parallel()
+	user := signUp(t, sharedServer)
+	recipe := apitest.NewRecipe(apitest.NewProduct()).WithFields(object{"notes": strings.Repeat("🥑", 10000)})
+	require.NoError(t, user.PushChanges(recipe))
+	repeatedChanges := slices.Repeat([]any{recipe.WithoutFields("notes")}, 110)
+
+	response := sendPost(t, user, "/sync/push", object{"changes": append(repeatedChanges, apitest.NewWaterEntry())})
+
+	requireProblem(t, http.StatusRequestEntityTooLarge, "payload_too_large", response)
+	require.Len(t, pullChanges(t, user, "").Changes, 1)
+	requireEqualJSON(t, recipe.Record, pushChanges(t, user, repeatedChanges[:100]...)[99].Record)
+}
+
 func TestMalformedPushBodyIsInvalidRequest(t *testing.T) {
 	t.Parallel()
 	user := signUp(t, sharedServer)
