@@ -24,7 +24,7 @@ export interface RecordsByType {
 
 export type RecordType = keyof RecordsByType;
 
-/** The types that grow with history. Entries are partitioned by `date`, and checks by `<habitId>:<year>`. */
+/** The types that grow with history. Entries are partitioned by `date`, and checks by `<habitId>:<yyyy-mm>`. */
 export type PartitionedType = "diaryEntry" | "waterEntry" | "habitCheck";
 
 export type UnpartitionedType = Exclude<RecordType, PartitionedType>;

@@ -120,12 +120,12 @@ describe("reads", () => {
     expect(store.listPartitionKeys("waterEntry")).toEqual(dates);
   });
 
-  test("find a habit's checks by year", () => {
+  test("find a habit's checks by month", () => {
     const check = { id: "walk:2026-12-31", deleted: false, habitId: "walk", date: "2026-12-31", done: true };
 
     store.saveChanges([{ type: "habitCheck", record: check }]);
 
-    expect(store.listPartition("habitCheck", "walk:2026")).toStrictEqual([{ ...check, updatedAt: NOW }]);
+    expect(store.listPartition("habitCheck", "walk:2026-12")).toStrictEqual([{ ...check, updatedAt: NOW }]);
   });
 
   test("expose a partition's text with each string as JSON writes it", () => {

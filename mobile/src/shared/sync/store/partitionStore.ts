@@ -14,10 +14,8 @@ export interface PartitionStore<SyncRecord> {
   /** Returns the records that are not deleted, as the same array until the partition changes. */
   listLiveRecords(partitionKey: string): readonly SyncRecord[];
   getRecord(partitionKey: string, id: string): SyncRecord | undefined;
-  /** Adds a record whose id the partition does not hold yet. */
-  stageAddition(partitionKey: string, record: SyncRecord): void;
   /** Sets the record with `id`, or removes it when `record` is undefined. */
-  stageReplacement(partitionKey: string, id: string, record: SyncRecord | undefined): void;
+  stageRecord(partitionKey: string, id: string, record: SyncRecord | undefined): void;
   /** Stores what was staged, with one write for each partition. */
   writeStagedRecords(): void;
 }
@@ -25,8 +23,6 @@ export interface PartitionStore<SyncRecord> {
 interface Partition<SyncRecord> {
   recordsById: Map<string, SyncRecord>;
   liveRecords?: readonly SyncRecord[];
-  /** Set while the only staged changes are additions to a partition that already has stored rows. */
-  addedRecords?: SyncRecord[];
 }
 
 const NO_RECORDS: readonly never[] = [];
@@ -85,27 +81,15 @@ export function createPartitionStore<SyncRecord extends AnyRecord>(
       if (!storedPartition) {
         unlistedKeys.push(partitionKey);
       }
-      const recordsById = storedPartition?.recordsById ?? new Map<string, SyncRecord>();
-      partition = { recordsById, addedRecords: recordsById.size > 0 ? [] : undefined };
+      partition = { recordsById: storedPartition?.recordsById ?? new Map<string, SyncRecord>() };
       stagedPartitions.set(partitionKey, partition);
     }
     return partition;
   }
 
-  function readText(partitionKey: string): string {
-    return storage.getString(keyPrefix + partitionKey) ?? "";
-  }
-
-  function formatPartition(partitionKey: string, { recordsById, addedRecords }: Partition<SyncRecord>): string {
-    const records = addedRecords ?? Array.from(recordsById.values());
-    const rowsText = JSON.stringify(records.map(record => encodeRow(layout, record)));
-    // Joining the two JSON arrays as text avoids encoding a year of checks again for each new one.
-    return addedRecords ? `${readText(partitionKey).slice(0, -1)},${rowsText.slice(1)}` : rowsText;
-  }
-
   return {
     listKeys: partitionList.listKeys,
-    readText,
+    readText: partitionKey => storage.getString(keyPrefix + partitionKey) ?? "",
     scanRecords: partitionKey => Array.from(readPartition(partitionKey)?.recordsById.values() ?? NO_RECORDS),
     getRecord: (partitionKey, id) =>
       (stagedPartitions.get(partitionKey) ?? loadPartition(partitionKey))?.recordsById.get(id),
@@ -117,14 +101,8 @@ export function createPartitionStore<SyncRecord extends AnyRecord>(
       partition.liveRecords ??= Array.from(partition.recordsById.values()).filter(record => !record.deleted);
       return partition.liveRecords;
     },
-    stageAddition(partitionKey, record) {
+    stageRecord(partitionKey, id, record) {
       const partition = stagePartition(partitionKey);
-      partition.recordsById.set(record.id, record);
-      partition.addedRecords?.push(record);
-    },
-    stageReplacement(partitionKey, id, record) {
-      const partition = stagePartition(partitionKey);
-      partition.addedRecords = undefined;
       if (record) {
         partition.recordsById.set(id, record);
       } else {
@@ -137,9 +115,10 @@ export function createPartitionStore<SyncRecord extends AnyRecord>(
         unlistedKeys = [];
       }
       stagedPartitions.forEach((partition, partitionKey) => {
-        storage.write(keyPrefix + partitionKey, formatPartition(partitionKey, partition));
+        const rows = Array.from(partition.recordsById.values()).map(record => encodeRow(layout, record));
+        storage.write(keyPrefix + partitionKey, JSON.stringify(rows));
         if (cachedPartitions.has(partitionKey)) {
-          cachedPartitions.set(partitionKey, { recordsById: partition.recordsById });
+          cachedPartitions.set(partitionKey, partition);
         }
       });
       stagedPartitions.clear();

@@ -45,8 +45,8 @@ function createLayoutByDate<SyncRecord extends RecordsByType["diaryEntry" | "wat
   };
 }
 
-const MONTH_AND_DAY_LENGTH = "-mm-dd".length;
-const YEAR_SUFFIX_LENGTH = ":yyyy".length;
+const DAY_SUFFIX_LENGTH = "-dd".length;
+const MONTH_SUFFIX_LENGTH = ":yyyy-mm".length;
 
 export const RECORD_LAYOUTS: { [Type in RecordType]: RecordLayout<RecordsByType[Type]> } = {
   preferences: createLayoutById(["unitSystem", "healthSyncEnabled", "waterReminder"]),
@@ -84,11 +84,11 @@ export const RECORD_LAYOUTS: { [Type in RecordType]: RecordLayout<RecordsByType[
     columns: ["updatedAt", "deleted", "date", "done"],
     derivedFields: ["id", "habitId"],
     restoreDerivedFields(record, partitionKey) {
-      record.habitId = partitionKey.slice(0, -YEAR_SUFFIX_LENGTH);
+      record.habitId = partitionKey.slice(0, -MONTH_SUFFIX_LENGTH);
       record.id = `${record.habitId}:${record.date}`;
     },
-    getPartitionKey: record => record.id.slice(0, -MONTH_AND_DAY_LENGTH),
-    getPartitionKeyOfId: id => id.slice(0, -MONTH_AND_DAY_LENGTH),
+    getPartitionKey: record => record.id.slice(0, -DAY_SUFFIX_LENGTH),
+    getPartitionKeyOfId: id => id.slice(0, -DAY_SUFFIX_LENGTH),
     maxCachedPartitionCount: MAX_CACHED_HISTORY_PARTITION_COUNT,
   },
 };

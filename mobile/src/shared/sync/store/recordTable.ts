@@ -64,8 +64,8 @@ export function openRecordTable<SyncRecord extends AnyRecord>(
   /** Changes two partitions and the index. It is idempotent, so the next launch can complete an interrupted move. */
   function completeMove({ record, previousKey }: Move<SyncRecord>): void {
     const partitionKey = layout.getPartitionKey(record);
-    partitions.stageReplacement(partitionKey, record.id, record);
-    partitions.stageReplacement(previousKey, record.id, undefined);
+    partitions.stageRecord(partitionKey, record.id, record);
+    partitions.stageRecord(previousKey, record.id, undefined);
     partitions.writeStagedRecords();
     writeIndexedDate(record.id, partitionKey);
     storage.write(moveKey, undefined);
@@ -98,9 +98,9 @@ export function openRecordTable<SyncRecord extends AnyRecord>(
         if (partitionKey !== previousKey) {
           writeIndexedDate(record.id, partitionKey);
         }
-        partitions.stageAddition(partitionKey, record);
+        partitions.stageRecord(partitionKey, record.id, record);
       } else if (partitionKey === previousKey) {
-        partitions.stageReplacement(partitionKey, record.id, record);
+        partitions.stageRecord(partitionKey, record.id, record);
       } else {
         const move = { record, previousKey: layout.getPartitionKey(storedRecord) };
         storage.write(moveKey, JSON.stringify(move));
@@ -110,7 +110,7 @@ export function openRecordTable<SyncRecord extends AnyRecord>(
     },
     removeRecord(record) {
       liveRecords = undefined;
-      partitions.stageReplacement(layout.getPartitionKey(record), record.id, undefined);
+      partitions.stageRecord(layout.getPartitionKey(record), record.id, undefined);
       partitions.writeStagedRecords();
     },
   };
