@@ -31,6 +31,7 @@ export function ResetCodeField({ code, error, onChange }: ResetCodeFieldProps): 
         maxLength={MAX_PASTE_LENGTH}
         inputMode="numeric"
         autoComplete="one-time-code"
+        textInputStyle={styles.input}
         rootStyle={styles.spacing}
         renderCell={({ index, symbol, isFocused }) => (
           <View
@@ -51,6 +52,8 @@ export function ResetCodeField({ code, error, onChange }: ResetCodeFieldProps): 
 
 const useLocalStyles = defineStyles(colors => ({
   spacing: { gap: 6 },
+  // The input lies over the cells, which draw its digits.
+  input: { color: "transparent" },
   cell: {
     flex: 1,
     height: size.control,
