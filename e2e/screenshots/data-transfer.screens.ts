@@ -8,7 +8,7 @@ async function captureStep(page: Page, visibleText: string, name: string) {
   await captureScreen(page, `data-transfer-${name}`);
 }
 
-/** Drops the zero-delay timer that starts the next time slice, once the progress ring shows 20% or more. */
+/** Once the progress ring shows 20% or more, defers the timer that starts each time slice until the next click. */
 async function suspendProgress(page: Page) {
   await page.evaluate(() => {
     const { setTimeout } = window;
@@ -16,9 +16,26 @@ async function suspendProgress(page: Page) {
       const label = Array.from(document.querySelectorAll('[role="img"][aria-label$="%"]')).at(-1)?.ariaLabel ?? "";
       // axe needs its own zero-delay timers.
       const isAppTimer = new Error().stack?.includes("/_expo/");
-      return isAppTimer && delayMs === 0 && parseInt(label) >= 20 ? 0 : setTimeout(callback, delayMs);
+      if (isAppTimer && delayMs === 0 && parseInt(label) >= 20) {
+        document.addEventListener("click", () => setTimeout(callback), { capture: true, once: true });
+        return 0;
+      }
+      return setTimeout(callback, delayMs);
     }) as typeof setTimeout;
   });
+}
+
+/** Makes storage writes of `text` throw, as on a full disk. The browser's storage holds its values in a `Map`. */
+async function rejectWritesContaining(page: Page, text: string) {
+  await page.evaluate(rejectedText => {
+    const { set } = Map.prototype;
+    Map.prototype.set = function (key, value) {
+      if (typeof value === "string" && value.includes(rejectedText)) {
+        throw new Error("No space left on device.");
+      }
+      return set.call(this, key, value);
+    };
+  }, text);
 }
 
 test("before the first pull", async ({ page }) => {
@@ -79,5 +96,16 @@ test.describe("signed in", () => {
 
     await page.getByRole("button", { name: "Back" }).click();
     await captureStep(page, "Stop importing?", "leave");
+
+    await page.getByRole("button", { name: "Stay here" }).click();
+    await page.getByRole("button", { name: "Stop", exact: true }).click();
+    await captureStep(page, "Import stopped", "stopped");
+  });
+
+  test("full storage", async ({ page }) => {
+    await chooseImportFile(page, "cronometer.csv");
+    await rejectWritesContaining(page, '"nameSnapshot"');
+    await page.getByRole("button", { name: "Import 4 entries" }).click();
+    await captureStep(page, "Your phone is out of space", "storage-full");
   });
 });

@@ -74,3 +74,12 @@ test("the preview", async ({ page, device }) => {
   await expect(page.getByRole("heading", { name: "You’re offline" })).toBeVisible();
   await captureScreen(page, "shared-offline");
 });
+
+test("the owner's preview", async ({ page }) => {
+  const owner = await createAccount();
+  const { code } = await createShare(owner, buildPancakeChanges());
+  await signIn(page, owner);
+  await page.goto(`/share/${code}`);
+  await expect(page.getByText("This is your own link")).toBeVisible();
+  await captureScreen(page, "shared-owner");
+});

@@ -34,3 +34,13 @@ test("sign up", async ({ page }) => {
   await expect(page.getByRole("alert")).toContainText(/already/i);
   await captureScreen(page, "sign-up-email-taken");
 });
+
+test("an ended session", async ({ page }) => {
+  await page.route("**/sync/pull*", route =>
+    route.continue({ headers: { ...route.request().headers(), authorization: "Bearer expired" } }),
+  );
+  await fillCredentials(page, await createAccount());
+  await page.getByRole("button", { name: "Sign in" }).click();
+  await expect(page.getByText("You’ve been signed out")).toBeVisible();
+  await captureScreen(page, "sign-in-session-ended");
+});
