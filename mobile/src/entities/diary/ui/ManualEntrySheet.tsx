@@ -1,12 +1,14 @@
 import { revalidateLogic } from "@tanstack/react-form";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useFormatter } from "@/shared/i18n";
 import type { EntryContent } from "@/shared/lib/entryContent";
 import { MACROS } from "@/shared/lib/nutrients";
 import { AppButton, SheetBody, SheetTitle, space, useAppForm, useSheetDiscardGuard, useWriteOnce } from "@/shared/ui";
 import { createManualEntrySchema, type ManualEntryFormValues } from "../model/manualEntrySchema";
+
+const MIN_MACRO_FIELD_WIDTH = 56;
 
 interface ManualEntrySheetProps {
   title: string;
@@ -30,6 +32,7 @@ export function ManualEntrySheet({
 }: ManualEntrySheetProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const writeOnce = useWriteOnce();
   const schema = useMemo(() => createManualEntrySchema(formatter), [formatter]);
   const formatValue = (value?: number): string => (value === undefined ? "" : formatter.formatInputNumber(value));
@@ -68,7 +71,7 @@ export function ManualEntrySheet({
                 label={t(`common.${macro}`)}
                 unit={t("common.gram")}
                 placeholder="0"
-                containerStyle={styles.macroField}
+                containerStyle={[styles.macroField, { width: MIN_MACRO_FIELD_WIDTH * fontScale }]}
               />
             )}
           </form.AppField>
@@ -83,6 +86,6 @@ export function ManualEntrySheet({
 }
 
 const styles = StyleSheet.create({
-  macroRow: { flexDirection: "row", gap: space.sm },
-  macroField: { flex: 1 },
+  macroRow: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  macroField: { flexGrow: 1 },
 });

@@ -52,7 +52,7 @@ export function DayChips({ date, onChange }: DayChipsProps): ReactElement {
           onPress={() => onChange(offeredDate)}
         />
       ))}
-      <Chip icon="calendar-outline" label={t("diary.otherDay")} onPress={() => openDayPicker(date, onChange)} />
+      <Chip label={t("diary.otherDay")} onPress={() => openDayPicker(date, onChange)} />
     </ChipRow>
   );
 }

@@ -67,6 +67,6 @@ export function EditorScreen({
 }
 
 const styles = StyleSheet.create({
-  buttonRow: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
-  button: { flexGrow: 1, minWidth: "45%" },
+  buttonRow: { flexDirection: "row", gap: space.sm },
+  button: { flex: 1, paddingHorizontal: space.xs },
 });

@@ -62,7 +62,7 @@ export function FoodSearchSheet({
       <View style={styles.controls}>
         <SheetTitle title={title}>
           <TextButton label={t("library.new")} accessibleLabel={t("library.product.create")} onPress={createProduct} />
-          <IconButton icon="close" variant="muted" label={t("common.close")} onPress={closeSheet} />
+          <IconButton icon="close" variant="muted" isEndAligned label={t("common.close")} onPress={closeSheet} />
         </SheetTitle>
         <SearchField autoFocus label={searchLabel} value={query} onChangeText={setQuery} />
         {!isSearching && items.length > 0 && <SectionLabel icon="time-outline" title={t("library.recentFoods")} />}

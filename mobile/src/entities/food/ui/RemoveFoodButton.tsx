@@ -17,5 +17,13 @@ export function RemoveFoodButton({ name, onRemove, closeSheet }: RemoveFoodButto
     closeSheet();
   }
 
-  return <IconButton icon="trash-outline" variant="muted" label={t("library.remove", { name })} onPress={removeFood} />;
+  return (
+    <IconButton
+      icon="trash-outline"
+      variant="muted"
+      isEndAligned
+      label={t("library.remove", { name })}
+      onPress={removeFood}
+    />
+  );
 }

@@ -1,8 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { LIMITS } from "@/shared/api";
 import { AppTextInput, COMPACT_FONT_SCALE_LIMIT, IconButton, size } from "@/shared/ui";
+
+/** It does not depend on the text, because Android selects all text again when a focused input is laid out. */
+const INPUT_WIDTH = 60;
 
 interface ServingsStepperProps {
   text: string;
@@ -15,6 +18,7 @@ interface ServingsStepperProps {
 /** A number of servings that is typed or stepped. */
 export function ServingsStepper({ text, servings, onChangeText, onBlur }: ServingsStepperProps): ReactElement {
   const { t } = useTranslation();
+  const inputWidth = INPUT_WIDTH * Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE_LIMIT);
 
   function enterServings(newServings: number): void {
     onChangeText(String(Math.min(newServings, LIMITS.maxServings)));
@@ -42,7 +46,7 @@ export function ServingsStepper({ text, servings, onChangeText, onBlur }: Servin
         autoComplete="off"
         selectTextOnFocus
         maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-        style={styles.input}
+        style={[styles.input, { width: inputWidth }]}
       />
       <IconButton
         icon="add"
@@ -58,6 +62,5 @@ export function ServingsStepper({ text, servings, onChangeText, onBlur }: Servin
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: "row", alignItems: "center" },
-  // The width is constant, because Android selects all text again when a focused input is laid out.
-  input: { width: 60, minHeight: size.touchTarget, textAlign: "center" },
+  input: { minHeight: size.touchTarget, textAlign: "center" },
 });

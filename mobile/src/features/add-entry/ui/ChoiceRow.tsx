@@ -32,6 +32,7 @@ export function ChoiceToggle({ choice, actions }: ChoiceProps): ReactElement {
     <IconButton
       icon={isAdded ? "checkmark" : "add"}
       variant={isAdded ? "success" : "tinted"}
+      isEndAligned
       label={t(isAdded ? "addEntry.undoFood" : "addEntry.addFood", { name: choice.name })}
       onPress={() => actions.toggleChoice(choice)}
     />

@@ -31,7 +31,7 @@ export function LineFoodPicker({
     <View style={[styles.container, { height }]}>
       <View style={styles.header}>
         <SheetTitle title={t("addEntry.chooseFood")} detail={t("addEntry.typedText", { text: line.text })}>
-          <IconButton icon="close" variant="muted" label={t("common.close")} onPress={onClose} />
+          <IconButton icon="close" variant="muted" isEndAligned label={t("common.close")} onPress={onClose} />
         </SheetTitle>
         <SearchField label={t("addEntry.searchFoods")} autoFocus={!line.item} value={query} onChangeText={setQuery} />
       </View>

@@ -54,6 +54,7 @@ export function TypedMealPreview({ lines, ...editorOptions }: TypedMealPreviewPr
             <IconButton
               icon="close"
               variant="muted"
+              isEndAligned
               label={t("addEntry.removeLine", { text: line.text })}
               onPress={() => editorOptions.onRemoveLine(line)}
             />

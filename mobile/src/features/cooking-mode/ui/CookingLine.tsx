@@ -64,7 +64,7 @@ export function CookingLine({ name, originalGrams, text, ...fieldProps }: Cookin
 
 const styles = StyleSheet.create({
   line: { gap: space.sm, paddingVertical: 10 },
-  sideBySideLine: { flexDirection: "row", alignItems: "flex-start" },
+  sideBySideLine: { flexDirection: "row", alignItems: "flex-start", gap: space.xs },
   ingredient: { flexDirection: "row", alignItems: "center", minHeight: size.control + 2 * size.outline },
   flexible: { flex: 1 },
   amountField: { width: 128 },

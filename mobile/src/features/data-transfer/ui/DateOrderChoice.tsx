@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormatter } from "@/shared/i18n";
-import { MenuRow, RowGroup, SectionLabel } from "@/shared/ui";
+import { MenuRow, RowGroup, Section } from "@/shared/ui";
 import type { DateAmbiguity, DateOrder } from "../model/importFile";
 
 const DATE_ORDERS: readonly DateOrder[] = ["dayFirst", "monthFirst"];
@@ -17,8 +17,7 @@ export function DateOrderChoice({ ambiguity, onChange }: DateOrderChoiceProps): 
   const { formatDate } = useFormatter();
   const question = t("dataTransfer.dateQuestion", { value: ambiguity.exampleText });
   return (
-    <>
-      <SectionLabel icon="calendar-outline" title={question} />
+    <Section icon="calendar-outline" title={question}>
       <View role="radiogroup" aria-label={question}>
         <RowGroup>
           {DATE_ORDERS.map(order => {
@@ -38,6 +37,6 @@ export function DateOrderChoice({ ambiguity, onChange }: DateOrderChoiceProps): 
           })}
         </RowGroup>
       </View>
-    </>
+    </Section>
   );
 }

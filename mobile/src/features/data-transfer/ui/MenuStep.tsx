@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useSyncStatus } from "@/shared/context";
-import { AppText, MenuRow, Notice, RowGroup, SectionLabel, space, type ColorToken, type IconName } from "@/shared/ui";
+import { Footnote, MenuRow, Notice, RowGroup, Section, type ColorToken, type IconName } from "@/shared/ui";
 import type { ExportKind } from "../model/buildExportFile";
 import { StepFrame } from "./StepFrame";
 
@@ -28,46 +27,40 @@ export function MenuStep({ runningExport, percentage, onExport, onChooseFile }: 
   return (
     <StepFrame>
       {!hasCompletedFirstPull && <Notice icon="cloud-download-outline" message={t("dataTransfer.firstPullRequired")} />}
-      <SectionLabel title={t("dataTransfer.export")} />
-      <RowGroup>
-        {EXPORT_ROWS.map(({ kind, ...iconProps }) => (
+      <Section title={t("dataTransfer.export")}>
+        <RowGroup>
+          {EXPORT_ROWS.map(({ kind, ...iconProps }) => (
+            <MenuRow
+              key={kind}
+              {...iconProps}
+              label={t(`dataTransfer.exports.${kind}.label`)}
+              value={
+                kind === runningExport
+                  ? t("dataTransfer.percentage", { percentage })
+                  : t(`dataTransfer.exports.${kind}.format`)
+              }
+              hasChevron
+              isDisabled={isDisabled}
+              onPress={() => onExport(kind)}
+            />
+          ))}
+        </RowGroup>
+        <Footnote text={t("dataTransfer.exportNote")} />
+      </Section>
+      <Section title={t("dataTransfer.import")}>
+        <RowGroup>
           <MenuRow
-            key={kind}
-            {...iconProps}
-            label={t(`dataTransfer.exports.${kind}.label`)}
-            value={
-              kind === runningExport
-                ? t("dataTransfer.percentage", { percentage })
-                : t(`dataTransfer.exports.${kind}.format`)
-            }
+            icon="document-text"
+            iconColor="accent"
+            label={t("dataTransfer.chooseFile")}
+            detail={t("dataTransfer.supportedApps")}
             hasChevron
             isDisabled={isDisabled}
-            onPress={() => onExport(kind)}
+            onPress={onChooseFile}
           />
-        ))}
-      </RowGroup>
-      <AppText variant="small" color="textMuted" style={styles.note}>
-        {t("dataTransfer.exportNote")}
-      </AppText>
-      <SectionLabel title={t("dataTransfer.import")} />
-      <RowGroup>
-        <MenuRow
-          icon="document-text"
-          iconColor="accent"
-          label={t("dataTransfer.chooseFile")}
-          detail={t("dataTransfer.supportedApps")}
-          hasChevron
-          isDisabled={isDisabled}
-          onPress={onChooseFile}
-        />
-      </RowGroup>
-      <AppText variant="small" color="textMuted" style={styles.note}>
-        {t("dataTransfer.importNote")}
-      </AppText>
+        </RowGroup>
+        <Footnote text={t("dataTransfer.importNote")} />
+      </Section>
     </StepFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: space.gutter },
-});

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useFormatter } from "@/shared/i18n";
-import { AppButton, MenuRow, Notice, RowGroup, SectionLabel } from "@/shared/ui";
+import { AppButton, MenuRow, Notice, RowGroup, Section, SectionLabel } from "@/shared/ui";
 import { describeDateRange, describeNewRecords, describeRowNumbers } from "../model/descriptions";
 import type { DateOrder } from "../model/importFile";
 import { countNewRecords } from "../model/planImport";
@@ -67,18 +67,16 @@ export function PreviewStep({
         )}
       </RowGroup>
       {!csvFile && !hasNothingNew && (
-        <>
-          <SectionLabel title={t("dataTransfer.willBeAdded")} />
+        <Section title={t("dataTransfer.willBeAdded")}>
           <RowGroup>
             {Array.from(plan.newRecordCounts, ([type, count]) => (
               <MenuRow key={type} label={t(`dataTransfer.recordTypes.${type}`)} value={formatNumber(count)} />
             ))}
           </RowGroup>
-        </>
+        </Section>
       )}
       {csvFile && csvFile.skippedRows.size > 0 && (
-        <>
-          <SectionLabel title={t("dataTransfer.skippedRows")} />
+        <Section title={t("dataTransfer.skippedRows")}>
           <RowGroup>
             {Array.from(csvFile.skippedRows, ([reason, rowNumbers]) => (
               <MenuRow
@@ -89,7 +87,7 @@ export function PreviewStep({
               />
             ))}
           </RowGroup>
-        </>
+        </Section>
       )}
     </StepFrame>
   );

@@ -8,16 +8,7 @@ import type { DiaryEntry } from "@/shared/api";
 import { useAccountSession, useToday } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
 import type { CalendarDate } from "@/shared/lib/calendarDate";
-import {
-  AppButton,
-  MenuRow,
-  NutrientTiles,
-  RowGroup,
-  SectionLabel,
-  SheetBody,
-  SheetTitle,
-  useWriteOnce,
-} from "@/shared/ui";
+import { AppButton, MenuRow, NutrientTiles, RowGroup, Section, SheetBody, SheetTitle, useWriteOnce } from "@/shared/ui";
 
 interface ResultSheetProps {
   entry: DiaryEntry;
@@ -63,8 +54,9 @@ export function ResultSheet({ entry, closeSheet }: ResultSheetProps): ReactEleme
           onPress={() => openDay(entry.date)}
         />
       </RowGroup>
-      <SectionLabel icon="repeat" title={t("diarySearch.logAgain")} />
-      <NutrientTiles nutrients={content} />
+      <Section icon="repeat" title={t("diarySearch.logAgain")}>
+        <NutrientTiles nutrients={content} />
+      </Section>
       <MealSlotPicker slot={slot} onChange={setSlot} />
     </SheetBody>
   );

@@ -48,6 +48,7 @@ export function EditEntrySheet({ entry, closeSheet }: EditEntrySheetProps): Reac
     <IconButton
       icon="trash-outline"
       variant="muted"
+      isEndAligned
       label={t("diary.deleteEntry")}
       onPress={() => attemptWrite(deleteEntry)}
     />

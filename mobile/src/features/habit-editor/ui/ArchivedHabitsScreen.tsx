@@ -8,10 +8,10 @@ import type { Habit } from "@/shared/api";
 import { useAccountSession, useRecords } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
 import {
-  AppText,
   attemptWrite,
   closeScreen,
   EmptyState,
+  Footnote,
   MenuRow,
   RowGroup,
   ScreenHeader,
@@ -40,9 +40,7 @@ export function ArchivedHabitsScreen(): ReactElement {
               <ArchivedHabitRow key={habit.id} habit={habit} />
             ))}
           </RowGroup>
-          <AppText variant="small" color="textMuted" style={styles.note}>
-            {t("habits.archivedNote")}
-          </AppText>
+          <Footnote text={t("habits.archivedNote")} />
         </>
       )}
     </ScrollScreen>
@@ -74,5 +72,4 @@ function ArchivedHabitRow({ habit }: { habit: Habit }): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: space.md },
   link: { flex: 1 },
-  note: { paddingHorizontal: space.gutter },
 });

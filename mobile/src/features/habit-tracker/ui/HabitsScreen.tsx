@@ -13,7 +13,7 @@ import {
   MenuRow,
   ProgressBar,
   ScrollScreen,
-  SectionLabel,
+  Section,
   space,
   TabHeader,
 } from "@/shared/ui";
@@ -50,10 +50,15 @@ export function HabitsScreen(): ReactElement {
       {scheduledHabits.map(habit => (
         <HabitCard key={habit.id} habit={habit} />
       ))}
-      {unscheduledHabits.length > 0 && <SectionLabel title={t("habits.notToday")} />}
-      {unscheduledHabits.map(habit => (
-        <HabitCard key={habit.id} habit={habit} />
-      ))}
+      {unscheduledHabits.length > 0 && (
+        <Section title={t("habits.notToday")}>
+          <View style={styles.cards}>
+            {unscheduledHabits.map(habit => (
+              <HabitCard key={habit.id} habit={habit} />
+            ))}
+          </View>
+        </Section>
+      )}
       {archivedCount > 0 && (
         <View style={styles.archiveLink}>
           <MenuRow
@@ -82,5 +87,6 @@ function TodayProgress({ doneCount, habitCount }: { doneCount: number; habitCoun
 
 const styles = StyleSheet.create({
   progress: { gap: 6 },
+  cards: { gap: space.md },
   archiveLink: { paddingHorizontal: space.gutter },
 });

@@ -1,11 +1,10 @@
 import { useState, useTransition, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { getPreferences, savePreferences } from "@/entities/account";
 import { useAccountSession, useRecords, useServices, useSyncStatus } from "@/shared/context";
 import { useRequiredContext } from "@/shared/lib/useRequiredContext";
-import { AppSwitch, AppText, attemptWrite, MenuRow, Notice, RowGroup, showToast, space } from "@/shared/ui";
+import { AppSwitch, attemptWrite, Footnote, MenuRow, Notice, RowGroup, showToast } from "@/shared/ui";
 import { describeHealthState } from "../model/describeHealthState";
 import type { HealthMirror } from "../model/healthMirror";
 import { HealthSyncContext } from "../model/healthSync";
@@ -79,13 +78,7 @@ function HealthToggle({ mirror }: { mirror: HealthMirror }): ReactElement {
           action={notice.action && { label: t(`health.${notice.action}`), onPress: noticeActions[notice.action] }}
         />
       )}
-      <AppText variant="small" color="textMuted" style={styles.note}>
-        {t("health.trendsNote")}
-      </AppText>
+      <Footnote text={t("health.trendsNote")} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { paddingHorizontal: space.gutter },
-});

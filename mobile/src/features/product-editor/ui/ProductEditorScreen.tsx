@@ -11,7 +11,7 @@ import {
   Notice,
   ScreenHeader,
   ScrollScreen,
-  SectionLabel,
+  Section,
   SegmentedControl,
   space,
   useDiscardGuard,
@@ -97,13 +97,14 @@ export function ProductEditorScreen({
           />
         )}
       </form.AppField>
-      <SectionLabel icon="pie-chart-outline" title={t("productEditor.nutrition")} />
-      <SegmentedControl
-        label={t("productEditor.basis")}
-        options={BASES.map(basis => ({ value: basis, label: t(`productEditor.${basis}`) }))}
-        value={values.basis}
-        onChange={selectBasis}
-      />
+      <Section icon="pie-chart-outline" title={t("productEditor.nutrition")}>
+        <SegmentedControl
+          label={t("productEditor.basis")}
+          options={BASES.map(basis => ({ value: basis, label: t(`productEditor.${basis}`) }))}
+          value={values.basis}
+          onChange={selectBasis}
+        />
+      </Section>
       <View style={styles.nutrientGrid}>
         {NUTRIENT_FIELDS.map(name => (
           <form.AppField key={name} name={name}>

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { AppText, RowGroup, SectionLabel, space, type IconName } from "@/shared/ui";
+import { Footnote, RowGroup, Section, type IconName } from "@/shared/ui";
 
 interface ReminderSectionProps {
   icon: IconName;
@@ -12,19 +11,9 @@ interface ReminderSectionProps {
 
 export function ReminderSection({ icon, title, note, children }: ReminderSectionProps): ReactElement {
   return (
-    <View style={styles.section}>
-      <SectionLabel icon={icon} title={title} />
+    <Section icon={icon} title={title}>
       <RowGroup>{children}</RowGroup>
-      {note !== undefined && (
-        <AppText variant="small" color="textMuted" style={styles.note}>
-          {note}
-        </AppText>
-      )}
-    </View>
+      {note !== undefined && <Footnote text={note} />}
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: space.sm, paddingTop: space.sm },
-  note: { paddingHorizontal: space.gutter },
-});

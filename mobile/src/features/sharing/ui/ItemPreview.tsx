@@ -14,7 +14,7 @@ import { joinDetails, useFormatter } from "@/shared/i18n";
 import { SERVING_LABEL } from "@/shared/lib/amount";
 import type { Nutrients } from "@/shared/lib/nutrients";
 import type { Draft } from "@/shared/sync";
-import { AppText, FoodTile, NutrientTiles, RowSeparator, SectionLabel, space } from "@/shared/ui";
+import { AppText, FoodTile, NutrientTiles, RowSeparator, Section, SectionLabel, space } from "@/shared/ui";
 
 /** The read-only view of a shared product, recipe or template. */
 export function ItemPreview({ item, lookup }: { item: LibraryItem; lookup: LibraryLookup }): ReactElement {
@@ -113,15 +113,16 @@ function ItemSummary({ name, detail, nutrientsTitle, nutrients }: ItemSummaryPro
     <>
       <View accessible focusable style={styles.heading}>
         <FoodTile name={name} isLarge />
-        <AppText role="heading" variant="title" isCentered style={styles.name}>
+        <AppText role="heading" variant="title" isCentered isCompact style={styles.name}>
           {name}
         </AppText>
         <AppText variant="small" color="textMuted" isCentered>
           {detail}
         </AppText>
       </View>
-      <SectionLabel icon="pie-chart-outline" title={nutrientsTitle} />
-      <NutrientTiles nutrients={nutrients} />
+      <Section icon="pie-chart-outline" title={nutrientsTitle}>
+        <NutrientTiles nutrients={nutrients} />
+      </Section>
     </>
   );
 }

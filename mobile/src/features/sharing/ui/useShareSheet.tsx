@@ -56,7 +56,7 @@ function ShareSheet({ item }: { item: LibraryItem }): ReactElement {
       />
       <ErrorText message={creation.isError && !isOffline ? describeShareError(creation.error) : undefined} />
       {creation.data && (
-        <AppText selectable variant="small" color="textMuted" isCentered>
+        <AppText selectable variant="caption" color="textMuted" isCentered>
           {creation.data.url}
         </AppText>
       )}

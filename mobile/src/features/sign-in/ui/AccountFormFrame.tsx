@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { AppText, Logo, ScrollScreen, space, TextButton } from "@/shared/ui";
+import { StyleSheet, View } from "react-native";
+import { AppText, Logo, ScrollScreen, space, TextButton, useIsShortLayout } from "@/shared/ui";
 
-const TALL_WINDOW_HEIGHT = 700;
 /** Keeps the submit button, which follows the last field, above the keyboard. */
 const SUBMIT_BUTTON_CLEARANCE = 170;
 
@@ -15,13 +14,13 @@ interface AccountFormFrameProps {
 }
 
 export function AccountFormFrame({ title, subtitle, alternative, children }: AccountFormFrameProps): ReactElement {
-  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const isShortLayout = useIsShortLayout();
   return (
     <ScrollScreen keyboardClearance={SUBMIT_BUTTON_CLEARANCE}>
-      <View style={[styles.content, isTallWindow && styles.tallContent]}>
-        <Logo />
+      <View style={[styles.content, !isShortLayout && styles.tallContent]}>
+        <Logo size={isShortLayout ? 52 : 76} />
         <View style={styles.introduction}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" isCompact style={isShortLayout && styles.smallTitle}>
             {title}
           </AppText>
           <AppText color="textMuted">{subtitle}</AppText>
@@ -41,6 +40,7 @@ export function AccountFormFrame({ title, subtitle, alternative, children }: Acc
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.md, paddingHorizontal: space.sm, paddingTop: space.xl },
   tallContent: { paddingTop: 2 * space.xxl },
+  smallTitle: { fontSize: 26, lineHeight: 32 },
   introduction: { gap: 6, marginVertical: space.md },
   alternative: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "center", columnGap: 6 },
 });

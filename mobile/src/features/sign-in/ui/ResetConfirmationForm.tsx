@@ -2,6 +2,7 @@ import { revalidateLogic } from "@tanstack/react-form";
 import { useEffect, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type TextInput } from "react-native";
+import { getProblemCode } from "@/shared/api";
 import { useServices } from "@/shared/context";
 import { describeRequestError } from "@/shared/i18n";
 import { AppButton, ErrorText, showToast, TextButton, useAppForm } from "@/shared/ui";
@@ -29,6 +30,8 @@ export function ResetConfirmationForm({ email }: { email: string }): ReactElemen
       }
     },
   });
+  const requestError = sessionRequest.isError ? describeRequestError(sessionRequest.error) : undefined;
+  const isCodeRejected = getProblemCode(sessionRequest.error) === "reset_code_invalid";
 
   return (
     <>
@@ -36,7 +39,7 @@ export function ResetConfirmationForm({ email }: { email: string }): ReactElemen
         {field => (
           <ResetCodeField
             code={field.state.value}
-            error={field.state.meta.errors[0]?.message}
+            error={field.state.meta.errors[0]?.message ?? (isCodeRejected ? requestError : undefined)}
             onChange={code => {
               field.handleChange(code);
               if (code.length === RESET_CODE_LENGTH) {
@@ -56,7 +59,7 @@ export function ResetConfirmationForm({ email }: { email: string }): ReactElemen
           />
         )}
       </form.AppField>
-      <ErrorText message={sessionRequest.isError ? describeRequestError(sessionRequest.error) : undefined} />
+      <ErrorText message={isCodeRejected ? undefined : requestError} />
       <AppButton label={t("signIn.reset.submit")} isBusy={sessionRequest.isPending} onPress={form.handleSubmit} />
       <ResendButton email={email} />
     </>
@@ -93,7 +96,6 @@ function ResendButton({ email }: { email: string }): ReactElement {
     <View style={styles.resend}>
       <TextButton
         label={seconds > 0 ? t("signIn.reset.resendCountdown", { seconds }) : t("signIn.reset.resend")}
-        color={seconds > 0 ? "text" : "accent"}
         isDisabled={seconds > 0 || codeRequest.isPending}
         onPress={resendCode}
       />

@@ -13,6 +13,7 @@ export function FailedChangeRow({ failedChange: { key, change } }: { failedChang
   const { syncClient } = useAccountSession();
   const { openConfirmation } = useSheets();
   const name = getChangeName(change);
+  const typeName = t(`syncStatus.recordTypes.${change.type}`);
 
   function confirmDiscard(): void {
     openConfirmation({
@@ -27,7 +28,7 @@ export function FailedChangeRow({ failedChange: { key, change } }: { failedChang
     <MenuRow
       label={name}
       detail={joinDetails(
-        t(`syncStatus.recordTypes.${change.type}`),
+        typeName !== name && typeName,
         "date" in change.record && formatDate(change.record.date, "date"),
       )}
       trailing={

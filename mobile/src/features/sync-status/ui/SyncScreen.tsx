@@ -2,7 +2,7 @@ import { useTransition, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAccountSession, useSyncStatus } from "@/shared/context";
 import { useFormatter } from "@/shared/i18n";
-import { AppButton, AppText, MenuRow, Notice, RowGroup, ScreenHeader, ScrollScreen, SectionLabel } from "@/shared/ui";
+import { AppButton, Footnote, MenuRow, Notice, RowGroup, ScreenHeader, ScrollScreen, Section } from "@/shared/ui";
 import { describeLastSync } from "../model/syncDescriptions";
 import { FailedChangeRow } from "./FailedChangeRow";
 
@@ -44,19 +44,16 @@ export function SyncScreen(): ReactElement {
           })}
         />
       </RowGroup>
-      <AppText variant="small" color="textMuted">
-        {t("syncStatus.explanation")}
-      </AppText>
+      <Footnote text={t("syncStatus.explanation")} />
       {failedChanges.length > 0 && (
-        <>
-          <SectionLabel title={t("syncStatus.failedTitle")} />
+        <Section title={t("syncStatus.failedTitle")}>
           <Notice message={t("syncStatus.failedExplanation")} />
           <RowGroup>
             {failedChanges.slice(0, MAX_LISTED_FAILURE_COUNT).map(failedChange => (
               <FailedChangeRow key={failedChange.key} failedChange={failedChange} />
             ))}
           </RowGroup>
-        </>
+        </Section>
       )}
     </ScrollScreen>
   );

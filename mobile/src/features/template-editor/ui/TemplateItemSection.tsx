@@ -80,7 +80,7 @@ export const TemplateItemSection = memo(function TemplateItemSection({
   return (
     <EditorFoodList
       title={t("templateEditor.items")}
-      icon="restaurant-outline"
+      icon="list-outline"
       rows={items}
       renderRow={item => <TemplateItemRow item={item} lookup={lookup} onPress={() => editItem(item)} />}
       addLabel={t("templateEditor.addItem")}

@@ -14,7 +14,7 @@ import {
   IconButton,
   MenuRow,
   RowGroup,
-  SectionLabel,
+  Section,
   SheetBody,
   SheetTitle,
   useAppForm,
@@ -54,14 +54,13 @@ export function CustomWaterSheet({ date, onSubmit }: CustomWaterSheetProps): Rea
         )}
       </form.AppField>
       {entries.length > 0 && (
-        <>
-          <SectionLabel title={t("water.entries")} />
+        <Section title={t("water.entries")}>
           <RowGroup>
             {entries.map(entry => (
               <WaterEntryRow key={entry.id} entry={entry} />
             ))}
           </RowGroup>
-        </>
+        </Section>
       )}
     </SheetBody>
   );
@@ -84,6 +83,7 @@ function WaterEntryRow({ entry }: { entry: WaterEntry }): ReactElement {
         <IconButton
           icon="trash-outline"
           variant="muted"
+          isEndAligned
           label={t("water.deleteEntry", { volume, time })}
           onPress={() => removeWaterEntry(entry)}
         />

@@ -59,7 +59,7 @@ export function WaterCard({ date }: { date: CalendarDate }): ReactElement {
           thickness={7}
           color="water"
         >
-          <AppText variant="small" weight="semibold" isCompact>
+          <AppText variant={percent < 100 ? "small" : "caption"} weight="semibold" isCompact>
             {t("water.percent", { percent: formatNumber(percent) })}
           </AppText>
         </ProgressRing>
@@ -75,6 +75,7 @@ export function WaterCard({ date }: { date: CalendarDate }): ReactElement {
                 <IconButton
                   icon="arrow-undo-outline"
                   variant="muted"
+                  isEndAligned
                   label={t("water.undoLast")}
                   onPress={removeLastEntry}
                 />
@@ -140,7 +141,7 @@ const useLocalStyles = defineStyles(colors => ({
   details: { flex: 1, gap: space.sm },
   totalRow: { flexDirection: "row", alignItems: "center", gap: space.xs },
   total: { flex: 1 },
-  undoButton: { marginVertical: -11, marginEnd: -space.sm },
+  undoButton: { marginVertical: -11 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   button: {
     flexGrow: 1,

@@ -38,7 +38,7 @@ export const library = {
   usedByTemplates_one: "It’s in this template:",
   usedByTemplates_other: "It’s in {{count}} templates:",
   moreNames: "and {{count}} more",
-  deleteEffect: "It stays there, marked “(deleted)”, and the totals hold. Your diary doesn’t change.",
+  deleteEffect: "It stays there, marked “(deleted)”, and still counts in the totals. Your diary doesn’t change.",
   deletedName: "{{name}} (deleted)",
   unsyncedName: "Food not synced yet",
   uncountedSuffix: "(not counted)",

@@ -1,6 +1,6 @@
 export const privacy = {
   title: "Privacy",
-  summary: "Dayplate has no ads, analytics or trackers, and gives your data to no one.",
+  summary: "Dayplate has no ads, analytics or trackers, and gives your data to\u00a0no\u00a0one.",
   phone: {
     title: "On this phone",
     body: "Your diary, water, habits, library and goals, so that everything works offline. Signing out removes them.",

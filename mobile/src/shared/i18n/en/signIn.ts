@@ -17,7 +17,7 @@ export const signIn = {
   accountDeleted: "Your account and its data have been deleted.",
   signUp: {
     title: "Create your account",
-    subtitle: "It backs up your diary and keeps your devices in step.",
+    subtitle: "Back up your diary and sync your devices.",
     submit: "Create account",
     hasAccount: "Have an account?",
   },
@@ -26,7 +26,7 @@ export const signIn = {
     subtitle: "We’ll email you a 6-digit code.",
     sendCode: "Send code",
     codeTitle: "Check your email",
-    codeSubtitle: "If {{email}} has an account, a code is on its way. It works for 15 minutes.",
+    codeSubtitle: "If {{email}} has an account, a code is on its way. It works for 15\u00a0minutes.",
     code: "Code",
     codeIncomplete: "Enter the 6 digits from the email.",
     newPassword: "New password",

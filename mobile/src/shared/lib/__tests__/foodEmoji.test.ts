@@ -16,6 +16,8 @@ test.each([
   ["Tuna, canned in water", "🐟"],
   ["Pasta with tomato sauce", "🍝"],
   ["McDONALD'S, Cheeseburger", "🍔"],
+  ["Desk lunch", "🍱"],
+  ["English breakfast tea", "🍵"],
   ["Grandma's special", "🍽️"],
   ["", "🍽️"],
 ])("%j has the emoji %s", (name, expected) => {

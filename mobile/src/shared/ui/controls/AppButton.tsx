@@ -13,6 +13,8 @@ const VARIANT_COLORS = {
   danger: { background: "danger", foreground: "onAccent" },
 } satisfies Record<string, { background: ColorToken; foreground: ColorToken }>;
 
+const DISABLED_COLORS = { background: "surface", foreground: "textMuted" } as const;
+
 interface AppButtonProps {
   label: string;
   onPress: () => void;
@@ -34,12 +36,13 @@ export function AppButton({
   style,
 }: AppButtonProps): ReactElement {
   const colors = useColors();
-  const { background, foreground } = VARIANT_COLORS[variant];
+  const { background, foreground } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      dimsWhenDisabled={false}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: colors[background] }, style]}
     >

@@ -22,8 +22,14 @@ export function TextButton({
   isDisabled,
 }: TextButtonProps): ReactElement {
   return (
-    <Touchable aria-label={accessibleLabel} disabled={isDisabled} onPress={() => onPress()} style={styles.button}>
-      <AppText variant="small" weight="semibold" color={color}>
+    <Touchable
+      aria-label={accessibleLabel}
+      disabled={isDisabled}
+      dimsWhenDisabled={false}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <AppText variant="small" weight="semibold" color={isDisabled ? "textMuted" : color}>
         {label}
       </AppText>
     </Touchable>

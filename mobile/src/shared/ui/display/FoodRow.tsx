@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { View, type AccessibilityProps } from "react-native";
+import { useWindowDimensions, View, type AccessibilityProps } from "react-native";
 import { Touchable } from "../controls/Touchable";
 import { defineStyles } from "../theme/colorContext";
 import { space } from "../theme/metrics";
@@ -28,15 +28,16 @@ export function FoodRow({
   ...accessibilityProps
 }: FoodRowProps): ReactElement {
   const styles = useLocalStyles();
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       <FoodTile name={name} />
       <View style={styles.texts}>
-        <AppText weight="medium" numberOfLines={2}>
+        <AppText weight="medium" numberOfLines={Math.ceil(2 * fontScale)}>
           {name}
         </AppText>
         {detail !== "" && (
-          <AppText variant="small" color={detailColor} numberOfLines={3}>
+          <AppText variant="small" color={detailColor} numberOfLines={Math.ceil(3 * fontScale)}>
             {detail}
           </AppText>
         )}
@@ -61,7 +62,7 @@ export function FoodRow({
 }
 
 const useLocalStyles = defineStyles(colors => ({
-  row: { flexDirection: "row", alignItems: "center", gap: space.xs, backgroundColor: colors.background },
+  row: { flexDirection: "row", alignItems: "center", gap: space.sm, backgroundColor: colors.background },
   content: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md, paddingVertical: 10 },
   texts: { flex: 1 },
 }));

@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
   },
   heading: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: space.sm },
   title: { flexShrink: 1 },
-  trailing: { flexShrink: 1, flexDirection: "row", alignItems: "center" },
+  trailing: { flexShrink: 1, flexDirection: "row", alignItems: "center", marginStart: "auto" },
 });

@@ -31,7 +31,11 @@ export function SheetBody({ footer, children }: SheetBodyProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         onLayout={event => revealFocusedInput(event.nativeEvent.layout.height)}
       >
-        <View ref={contentRef} collapsable={false} style={styles.content}>
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
+        >
           {children}
         </View>
       </ScrollView>
@@ -42,5 +46,6 @@ export function SheetBody({ footer, children }: SheetBodyProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: space.md, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  contentAboveFooter: { paddingBottom: space.sm },
+  footer: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
 });

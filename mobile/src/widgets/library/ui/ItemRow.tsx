@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import type { LibraryItem } from "@/entities/food";
 import { useLibraryLookup } from "@/entities/food/ui";
 import { useFormatter } from "@/shared/i18n";
@@ -21,20 +20,14 @@ export const ItemRow = memo(function ItemRow({ item }: { item: LibraryItem }): R
       detail={summarizeItem(item, lookup, formatter)}
       onPress={() => openItemEditor(item.type, id)}
       action={
-        <View style={styles.menuButton}>
-          <IconButton
-            icon="ellipsis-horizontal"
-            variant="muted"
-            label={t("library.itemActions", { name })}
-            onPress={() => openItemMenu(item)}
-          />
-        </View>
+        <IconButton
+          icon="ellipsis-horizontal"
+          variant="muted"
+          isEndAligned
+          label={t("library.itemActions", { name })}
+          onPress={() => openItemMenu(item)}
+        />
       }
     />
   );
-});
-
-const styles = StyleSheet.create({
-  // Centers the button under the add button of the header.
-  menuButton: { marginEnd: -5 },
 });

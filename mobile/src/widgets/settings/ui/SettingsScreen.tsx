@@ -5,10 +5,9 @@ import { GoalRows } from "@/features/goal-editor";
 import { HealthSettings } from "@/features/health-sync";
 import { SignOutRow } from "@/features/sign-out";
 import { useAccountSession, useSyncStatus } from "@/shared/context";
-import { MenuRow, Notice, RowGroup, ScrollScreen, TabHeader } from "@/shared/ui";
+import { MenuRow, Notice, RowGroup, ScrollScreen, Section, TabHeader } from "@/shared/ui";
 import { DataRows } from "./DataRows";
 import { PreferenceRows } from "./PreferenceRows";
-import { SettingsSection } from "./SettingsSection";
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,25 +16,25 @@ export function SettingsScreen(): ReactElement {
   return (
     <ScrollScreen hasTabBar header={<TabHeader title={t("shell.tabs.settings")} />}>
       {!hasCompletedFirstPull && <Notice tone="neutral" message={t("syncStatus.firstPullRequired")} />}
-      <SettingsSection title={t("settings.dailyGoals")}>
+      <Section title={t("settings.dailyGoals")}>
         <GoalRows />
-      </SettingsSection>
-      <SettingsSection title={t("health.section")}>
+      </Section>
+      <Section title={t("health.section")}>
         <HealthSettings />
-      </SettingsSection>
-      <SettingsSection title={t("settings.preferences")}>
+      </Section>
+      <Section title={t("settings.preferences")}>
         <PreferenceRows />
-      </SettingsSection>
-      <SettingsSection title={t("settings.yourData")}>
+      </Section>
+      <Section title={t("settings.yourData")}>
         <DataRows />
-      </SettingsSection>
-      <SettingsSection title={t("settings.account")}>
+      </Section>
+      <Section title={t("settings.account")}>
         <RowGroup>
           <MenuRow icon="person-circle" label={t("settings.signedInAs")} detail={user.email} />
           <SignOutRow />
           <DeleteAccountRow />
         </RowGroup>
-      </SettingsSection>
+      </Section>
     </ScrollScreen>
   );
 }

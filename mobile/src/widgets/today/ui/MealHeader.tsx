@@ -20,7 +20,7 @@ export function MealHeader({ slot, entries }: { slot: MealSlot; entries: readonl
       <SectionLabel icon={MEAL_ICONS[slot.meal]} title={title}>
         {entries.length > 0 && (
           <>
-            <AppText variant="small" color="textMuted">
+            <AppText variant="small" color="textMuted" isCompact>
               {formatKcal(sumNutrients(entries).kcal)}
             </AppText>
             <IconButton
@@ -34,6 +34,7 @@ export function MealHeader({ slot, entries }: { slot: MealSlot; entries: readonl
         <IconButton
           icon="add"
           variant="tinted"
+          isEndAligned
           label={t("today.addFoodToMeal", { meal: t(`diary.mealsInSentence.${slot.meal}`) })}
           onPress={() => openAddEntry(slot.meal)}
         />
@@ -43,6 +44,5 @@ export function MealHeader({ slot, entries }: { slot: MealSlot; entries: readonl
 }
 
 const styles = StyleSheet.create({
-  // The negative margin aligns the add button's circle, not its larger touch target, with the gutter.
-  header: { paddingTop: space.xs, marginEnd: -5 },
+  header: { paddingTop: space.xs },
 });

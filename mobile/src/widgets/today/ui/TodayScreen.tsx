@@ -17,12 +17,12 @@ import {
   EmptyState,
   Icon,
   ListScreen,
-  Panel,
   radius,
   RowSeparator,
   size,
   space,
   Touchable,
+  useIsShortLayout,
 } from "@/shared/ui";
 import type { DayRow } from "../model/dayRows";
 import { openAddEntry } from "../model/openAddEntry";
@@ -34,12 +34,14 @@ import { TodayHeader } from "./TodayHeader";
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const styles = useLocalStyles();
+  const isShortLayout = useIsShortLayout();
   const { selectedDate } = useSelectedDate();
   const entries = useRecords(store => store.listPartition("diaryEntry", selectedDate));
   const rows = useDayRows(selectedDate, entries);
   const isEmptyDay = entries.length === 0;
   // Above suggestions, the empty state would hide them below the fold and move them when the first entry removes it.
-  const hasLeadingEmptyState = rows.every(row => row.kind === "mealHeader");
+  // In a short layout, its button would be below the fold too.
+  const hasLeadingEmptyState = !isShortLayout && rows.every(row => row.kind === "mealHeader");
 
   return (
     <ListScreen hasTabBar header={<TodayHeader />}>
@@ -52,12 +54,14 @@ export function TodayScreen(): ReactElement {
         ListFooterComponent={
           <>
             {isEmptyDay && !hasLeadingEmptyState && (
-              <Panel style={styles.emptyNote}>
-                <AppText weight="semibold">{t("today.emptyTitle")}</AppText>
-                <AppText variant="small" color="textMuted">
+              <View style={styles.emptyNote}>
+                <AppText weight="semibold" isCentered>
+                  {t("today.emptyTitle")}
+                </AppText>
+                <AppText variant="small" color="textMuted" isCentered>
                   {t("today.emptyMessage")}
                 </AppText>
-              </Panel>
+              </View>
             )}
             <HabitChecklist date={selectedDate} />
           </>
@@ -108,7 +112,7 @@ function renderDayRow({ item: row }: ListRenderItemInfo<DayRow>): ReactElement {
 const useLocalStyles = defineStyles(colors => ({
   content: { paddingHorizontal: space.gutter, paddingBottom: size.addButton + 2 * space.gutter },
   summary: { gap: 10, paddingBottom: space.xs },
-  emptyNote: { marginVertical: space.sm, paddingVertical: space.md },
+  emptyNote: { paddingVertical: space.gutter },
   addButton: {
     position: "absolute",
     end: space.gutter,
