@@ -29,6 +29,7 @@ async function suspendProgress(page: Page) {
 async function rejectWritesContaining(page: Page, text: string) {
   await page.evaluate(rejectedText => {
     const { set } = Map.prototype;
+    // eslint-disable-next-line no-extend-native -- The page has no reference to that `Map` instance.
     Map.prototype.set = function (key, value) {
       if (typeof value === "string" && value.includes(rejectedText)) {
         throw new Error("No space left on device.");

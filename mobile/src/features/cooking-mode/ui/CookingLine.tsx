@@ -20,8 +20,11 @@ export function CookingLine({ name, originalGrams, text, ...fieldProps }: Cookin
   const { t } = useTranslation();
   const { formatWeight, weightUnit } = useFormatter();
   const [isChecked, setIsChecked] = useState(false);
-  const isSideBySide = useWindowDimensions().fontScale <= COMPACT_FONT_SCALE_LIMIT;
-  const hasLargeName = !useIsNarrowLayout() && name.length <= MAX_LARGE_NAME_LENGTH;
+  const { fontScale } = useWindowDimensions();
+  const isNarrowLayout = useIsNarrowLayout();
+  const hasLongName = name.length > MAX_LARGE_NAME_LENGTH;
+  const isSideBySide = fontScale <= COMPACT_FONT_SCALE_LIMIT && !(isNarrowLayout && hasLongName);
+  const hasLargeName = !isNarrowLayout && !hasLongName;
   const hasLargeAmount = text.replace(/[.,]/, "").length <= MAX_LARGE_AMOUNT_LENGTH;
   return (
     <View style={[styles.line, isSideBySide && styles.sideBySideLine]}>
@@ -64,7 +67,7 @@ export function CookingLine({ name, originalGrams, text, ...fieldProps }: Cookin
 
 const styles = StyleSheet.create({
   line: { gap: space.sm, paddingVertical: 10 },
-  sideBySideLine: { flexDirection: "row", alignItems: "flex-start", gap: space.xs },
+  sideBySideLine: { flexDirection: "row", alignItems: "flex-start" },
   ingredient: { flexDirection: "row", alignItems: "center", minHeight: size.control + 2 * size.outline },
   flexible: { flex: 1 },
   amountField: { width: 128 },

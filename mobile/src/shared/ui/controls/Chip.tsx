@@ -37,7 +37,7 @@ export function Chip({ label, detail, icon, role = "button", isSelected = false,
           variant="small"
           weight="medium"
           color={isSelected ? "accent" : "text"}
-          numberOfLines={1}
+          numberOfLines={Math.round(fontScale)}
           style={styles.label}
         >
           {label}
@@ -83,5 +83,5 @@ const useLocalStyles = defineStyles(colors => ({
   texts: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", columnGap: space.xs },
   label: { flexShrink: 1 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.gutter, marginVertical: -space.xs },
-  rowContent: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
+  rowContent: { alignItems: "center", gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xs },
 }));
