@@ -29,7 +29,7 @@ export { ErrorText } from "./feedback/ErrorText";
 export { playLightHaptic } from "./feedback/haptics";
 export { Notice } from "./feedback/Notice";
 export { ToastHost } from "./feedback/ToastHost";
-export { hideToast, showToast } from "./feedback/toasts";
+export { hideToast, showStatusToast, showToast } from "./feedback/toasts";
 export { AppList } from "./layout/AppList";
 export { closeScreen } from "./layout/closeScreen";
 export { MenuRow } from "./layout/MenuRow";

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { getWaterTotalMl } from "@/entities/water";
-import { advanceTimers, pressButton, pressControl, renderApp, runAndSettle } from "@dev/testing/renderApp";
+import { advanceTimers, fillField, pressButton, pressControl, renderApp, runAndSettle } from "@dev/testing/renderApp";
 
 const UNREACHABLE_TOAST = /Your entries are safe here/;
 
@@ -35,6 +35,21 @@ test("an unreachable server shows one toast, and none for later attempts", async
     await advanceTimers(3000);
     expect(screen.queryByText(UNREACHABLE_TOAST)).toBeNull();
   }
+});
+
+test("the toast about an unreachable server waits for an entry's Undo, and then expires", async () => {
+  const { services } = await renderApp({ url: "/add-entry" });
+  services.server.setReachable(false);
+  await fillField("Search foods, recipes, templates", "350");
+
+  await pressButton("Add 350 kcal to lunch");
+  expect(screen.getByRole("button", { name: "Undo" })).toBeOnTheScreen();
+
+  await advanceTimers(7000);
+  expect(screen.getByText(UNREACHABLE_TOAST)).toBeOnTheScreen();
+
+  await advanceTimers(5000);
+  expect(screen.queryByText(UNREACHABLE_TOAST)).toBeNull();
 });
 
 test("a refused change raises a toast", async () => {

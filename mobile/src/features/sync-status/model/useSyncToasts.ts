@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useAccountSession } from "@/shared/context";
 import { i18n } from "@/shared/i18n";
 import type { SyncStatus } from "@/shared/sync";
-import { showToast } from "@/shared/ui";
+import { showStatusToast } from "@/shared/ui";
 
 /** Shows one toast per outage of the server, and one when changes are refused. Being offline shows none. */
 export function useSyncToasts(): void {
@@ -14,10 +14,10 @@ export function useSyncToasts(): void {
 
     function reportStatus({ connection, failedChanges }: SyncStatus): void {
       if (connection === "unreachable" && !hasReportedOutage) {
-        showToast(i18n.t("syncStatus.unreachableToast"));
+        showStatusToast(i18n.t("syncStatus.unreachableToast"));
       }
       if (failedChanges.length > failedChangeCount) {
-        showToast(i18n.t("syncStatus.failedToast"));
+        showStatusToast(i18n.t("syncStatus.failedToast"));
       }
       hasReportedOutage = connection === "unreachable";
       failedChangeCount = failedChanges.length;

@@ -21,16 +21,12 @@ const toastConfig: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const insets = useSafeAreaInsets();
-  // The library avoids the keyboard on iOS only.
-  const keyboardHeight = useKeyboardState(state => state.height);
-  const bottomOffset = Math.max(insets.bottom + BOTTOM_CLEARANCE, keyboardHeight + KEYBOARD_CLEARANCE);
   return (
     <Toast
       config={toastConfig}
       type="info"
       position="bottom"
-      bottomOffset={bottomOffset}
+      bottomOffset={0}
       avoidKeyboard={false}
       swipeable={false}
     />
@@ -40,8 +36,12 @@ export function ToastHost(): ReactElement {
 function ToastBar({ message, onUndo }: ToastContent): ReactElement {
   const { t } = useTranslation();
   const styles = useLocalStyles();
+  const insets = useSafeAreaInsets();
+  // The library avoids the keyboard on iOS only, and keeps the offset that applied when the toast appeared.
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const marginBottom = Math.max(insets.bottom + BOTTOM_CLEARANCE, keyboardHeight + KEYBOARD_CLEARANCE);
   return (
-    <View role="status" style={styles.bar}>
+    <View role="status" style={[styles.bar, { marginBottom }]}>
       <View style={styles.message}>
         <AppText variant="small" weight="medium" color="onToast" numberOfLines={4}>
           {message}
