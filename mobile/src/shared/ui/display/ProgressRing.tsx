@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Circle } from "react-native-progress";
+import { ProgressCircle } from "react-native-progress/Circle";
 import { useAnimatedReaction, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { useColors } from "../theme/colorContext";
@@ -31,8 +31,7 @@ export function ProgressRing({
   return (
     <View accessible role="img" aria-label={label}>
       <View style={[styles.layer, { borderWidth: thickness, borderColor: colors.progressTrack }]} />
-      <Circle
-        animated={false}
+      <ProgressCircle
         progress={shownProgress}
         size={diameter}
         thickness={thickness}
