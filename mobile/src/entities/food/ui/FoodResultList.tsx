@@ -36,8 +36,7 @@ export function FoodResultList({
   const createAction = { label: t("food.createProduct"), icon: "add", onPress: onCreateProduct } as const;
   return (
     <AppList
-      // New results start at the top, in a new list: FlashList throws if its data shrinks while a row is being measured.
-      key={`${items[0]?.record.id}:${items.length}`}
+      resetKey={items}
       data={items}
       keyExtractor={item => item.record.id}
       renderItem={({ item }) => (

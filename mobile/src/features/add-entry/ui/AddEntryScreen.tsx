@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { readHistory, type MealSlot } from "@/entities/diary";
@@ -130,9 +130,15 @@ export function AddEntryScreen({ mealParam }: { mealParam: string | undefined })
         onSubmitEditing={submitText}
         containerStyle={styles.searchField}
       />
-      {renderBody()}
+      <DeferredWhileTyping text={text}>{renderBody()}</DeferredWhileTyping>
     </ListScreen>
   );
+}
+
+/** Keeps the previous `children` in the render that shows a keystroke, so the field never waits for the rows. */
+function DeferredWhileTyping({ text, children }: { text: string; children: ReactElement }): ReactElement {
+  const deferredChildren = useDeferredValue(children);
+  return useDeferredValue(text) === text ? children : deferredChildren;
 }
 
 const styles = StyleSheet.create({

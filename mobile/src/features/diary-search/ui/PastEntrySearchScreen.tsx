@@ -71,8 +71,7 @@ export function PastEntrySearchScreen(): ReactElement {
     >
       <SearchFilters selection={selection} onChange={setSelection} />
       <AppList
-        // Each search starts at the top of a new list.
-        key={JSON.stringify([query, selection])}
+        resetKey={JSON.stringify([query, selection])}
         data={entries}
         keyExtractor={entry => entry.id}
         renderItem={({ item, index }) => (

@@ -1,14 +1,27 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useLayoutEffect, useRef, type ReactElement, type Ref } from "react";
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type Ref, type RefObject } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { space } from "../theme/metrics";
 
+interface AppListProps<Item> extends FlashListProps<Item> {
+  /** The list scrolls to its first row when this value changes, as for the results of a new query. */
+  resetKey?: unknown;
+  ref?: RefObject<FlashListRef<Item> | null>;
+}
+
 /** A FlashList inside the gutter. Its rows take taps while the keyboard is open, and scrolling closes the keyboard. */
-export function AppList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
+export function AppList<Item>({ resetKey, ref, ...props }: AppListProps<Item>): ReactElement {
+  const ownRef = useRef<FlashListRef<Item>>(null);
+  const listRef = ref ?? ownRef;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listRef, resetKey]);
+
   return (
     <FlashList
+      ref={listRef}
       CellRendererComponent={ListCell}
-      // New data, such as the results of a new query, starts at its first row and not at the row that was visible.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,6 +1,5 @@
-import { type FlashListRef } from "@shopify/flash-list";
 import { useIsFocused } from "expo-router";
-import { memo, useEffect, useRef, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { LibraryItem } from "@/entities/food";
@@ -26,18 +25,13 @@ export const ItemList = memo(function ItemList({ type, query }: ItemListProps): 
   const createItem = useItemCreation();
   const isFocused = useIsFocused();
   const { items, isLibraryEmpty, loadNextPage } = useItemPages(type, query);
-  const listRef = useRef<FlashListRef<LibraryItem>>(null);
   const emptyContent = isLibraryEmpty
     ? { icon: TYPE_ICONS[type], title: t(`library.${type}.emptyTitle`), message: t(`library.${type}.emptyMessage`) }
     : { icon: "search" as const, title: t("food.noResultsTitle"), message: t("library.noMatchesMessage") };
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
-
   return (
     <AppList
-      ref={listRef}
+      resetKey={query}
       data={items}
       keyExtractor={item => item.record.id}
       renderItem={renderRow}
