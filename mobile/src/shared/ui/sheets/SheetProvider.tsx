@@ -1,5 +1,5 @@
 import { createContext, useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, Linking, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, Linking, StyleSheet, View } from "react-native";
 import { createStore, useStore, type StoreApi } from "zustand";
 import { ElevationContext } from "../theme/colorContext";
 import { SHEET_ANIMATION_MS, SheetFrame } from "./SheetFrame";
@@ -39,6 +39,7 @@ function createSheetStack(): StoreApi<SheetStack> {
       }
 
       Keyboard.dismiss();
+      AccessibilityInfo.announceForAccessibility(label);
       const newSheet = { id, label, content: renderContent(closeSheet), isOpen: true, closeSheet };
       set(({ sheets }) => ({ sheets: [...sheets, newSheet] }));
     },

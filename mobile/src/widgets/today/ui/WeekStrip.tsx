@@ -55,7 +55,13 @@ export function WeekStrip({ selectedDate, onSelectDate }: WeekStripProps): React
       onScroll={event => selectReachedWeek(event.nativeEvent.contentOffset.x)}
     >
       {WEEK_OFFSETS.map(weekOffset => (
-        <View key={weekOffset} style={[styles.week, { width }]}>
+        <View
+          key={weekOffset}
+          // A screen reader that reached an outer page would scroll to it, and so select another week.
+          accessibilityElementsHidden={weekOffset !== 0}
+          importantForAccessibility={weekOffset === 0 ? "auto" : "no-hide-descendants"}
+          style={[styles.week, { width }]}
+        >
           {listDates(shiftDate(weekStart, weekOffset * DAYS_PER_WEEK), DAYS_PER_WEEK).map(date => (
             <WeekDay key={date} date={date} isSelected={date === selectedDate} onPress={onSelectDate} />
           ))}
