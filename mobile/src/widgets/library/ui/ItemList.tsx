@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import type { LibraryItem } from "@/entities/food";
 import { useItemCreation } from "@/entities/food/ui";
 import { AppList, EmptyState, RowSeparator, space, type IconName } from "@/shared/ui";
-import { openItemEditor } from "../model/openItemEditor";
 import { useItemPages } from "../model/useItemPages";
 import { ItemRow } from "./ItemRow";
 
