@@ -1,7 +1,9 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useEffect, useLayoutEffect, useRef, type ReactElement, type Ref, type RefObject } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { useEffect, useRef, type ReactElement, type Ref, type RefObject } from "react";
+import { StyleSheet, View, type LayoutChangeEvent, type ViewProps } from "react-native";
 import { space } from "../theme/metrics";
+
+const REMOVED_ROW_MESSAGE = "index out of bounds, not enough layouts";
 
 interface AppListProps<Item> extends FlashListProps<Item> {
   /** The list scrolls to its first row when this value changes, as for the results of a new query. */
@@ -32,18 +34,22 @@ export function AppList<Item>({ resetKey, ref, ...props }: AppListProps<Item>): 
 }
 
 /**
- * A FlashList cell that reports each layout event under its current index. An event can arrive after the cell has been
- * recycled, and FlashList 2.0.2 throws if the previous index is past the end of the filtered data.
+ * A row's layout event can arrive after the data has shrunk past its index, and FlashList 2.0.2 then throws. That row
+ * is gone, so this cell drops the event.
  */
 function ListCell({ ref, style, onLayout, children }: ViewProps & { ref?: Ref<View> }): ReactElement {
-  const onLayoutRef = useRef(onLayout);
-
-  useLayoutEffect(() => {
-    onLayoutRef.current = onLayout;
-  }, [onLayout]);
+  function reportLayout(event: LayoutChangeEvent): void {
+    try {
+      onLayout?.(event);
+    } catch (error) {
+      if (!String(error).includes(REMOVED_ROW_MESSAGE)) {
+        throw error;
+      }
+    }
+  }
 
   return (
-    <View ref={ref} style={style} onLayout={event => onLayoutRef.current?.(event)}>
+    <View ref={ref} style={style} onLayout={reportLayout}>
       {children}
     </View>
   );
