@@ -7,6 +7,9 @@ import { CACHE_DIRECTORY, readEnvironment, type Variables } from "./environment"
 import { checkServerPrerequisites } from "./prerequisites";
 import { ProcessSupervisor } from "./processes";
 
+/** The first start on a machine compiles the server and its dependencies, while other tests compete for the CPU. */
+export const SERVER_START_TIMEOUT_MS = 900_000;
+
 const REQUESTS_PER_MINUTE = "1000000";
 
 interface TestServerOptions {
