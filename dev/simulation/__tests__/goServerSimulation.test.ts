@@ -1,3 +1,4 @@
+import { SERVER_START_TIMEOUT_MS } from "../../scripts/testServer";
 import { startGoServerUnderTest, type GoServerUnderTest } from "../goServerUnderTest";
 import { runSimulation } from "../runSimulation";
 
@@ -5,7 +6,7 @@ let server: GoServerUnderTest;
 
 beforeAll(async () => {
   server = await startGoServerUnderTest();
-});
+}, SERVER_START_TIMEOUT_MS);
 
 afterAll(() => server.stop());
 

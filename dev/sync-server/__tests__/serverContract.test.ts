@@ -2,6 +2,7 @@ import WebSocket from "ws";
 import { createHttpClient } from "@/shared/api";
 import { createProduct, createWater, createWaters, EARLIER, LATER, NOW } from "@/shared/sync/__tests__/testRecords";
 import { createSequentialId } from "../../fakes/sequentialId";
+import { SERVER_START_TIMEOUT_MS } from "../../scripts/testServer";
 import { startGoServerUnderTest } from "../../simulation/goServerUnderTest";
 import { createInMemoryServerUnderTest } from "../../simulation/inMemoryServerUnderTest";
 import type { ServerUnderTest } from "../../simulation/world";
@@ -44,7 +45,7 @@ describe.each([
 
   beforeAll(async () => {
     server = await startServer();
-  });
+  }, SERVER_START_TIMEOUT_MS);
 
   afterAll(() => server.stop());
 
