@@ -8,7 +8,7 @@ import {
   signIn,
   test,
 } from "./support";
-import { getButton, getField, openTab, swipeHorizontally } from "./support/controls";
+import { focusNumberField, getButton, getField, openTab, swipeHorizontally } from "./support/controls";
 
 const YESTERDAY = "Friday, May 15, 2026";
 const MUESLI = { name: "House muesli", kcal100: 200, protein100: 10 };
@@ -87,7 +87,7 @@ test("typing an amount digit by digit keeps the focus and the text", async ({ pa
   await signInWithRecords(page, [buildProduct(MUESLI)]);
   await openAmountSheet(page, "House muesli");
   const amountField = getField(page, "Amount");
-  await amountField.clear();
+  await focusNumberField(amountField);
 
   for (const text of ["1", "15", "150", "150,", "150,0"]) {
     await page.keyboard.type(text.at(-1));

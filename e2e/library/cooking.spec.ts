@@ -28,7 +28,7 @@ test("a line typed digit by digit keeps its focus and its text", async ({ page }
   await startCooking(page);
   const flourField = getField(page, "Flour amount");
 
-  await flourField.clear();
+  await focusNumberField(flourField);
   await flourField.pressSequentially("150.5");
 
   await expect(flourField).toBeFocused();

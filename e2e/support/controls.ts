@@ -1,4 +1,4 @@
-import type { Locator, Page } from "@playwright/test";
+import { expect, type Locator, type Page } from "@playwright/test";
 
 type Scope = Page | Locator;
 
@@ -9,6 +9,13 @@ export function getButton(scope: Scope, name: string | RegExp): Locator {
 
 export function getField(scope: Scope, name: string): Locator {
   return scope.getByRole("textbox", { name, exact: true });
+}
+
+/** Taps a number field and waits until its text is selected, which react-native-web does in a timer. */
+export async function focusNumberField(field: Locator): Promise<void> {
+  await field.click();
+  await expect(field).toHaveJSProperty("selectionStart", 0);
+  await expect(field).toHaveJSProperty("selectionEnd", (await field.inputValue()).length);
 }
 
 export async function openTab(page: Page, name: "Today" | "Library" | "Habits" | "Settings"): Promise<void> {
