@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { expect, test, type Account } from "../support";
+import { focusNumberField } from "../support/controls";
 import { LIBRARY, PANCAKES } from "./records";
 import { expectServerRecords, getButton, getField, getRow, openLibrary, pressTwice, selectOption } from "./steps";
 
