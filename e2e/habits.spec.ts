@@ -14,12 +14,11 @@ import {
   TODAY,
   type Account,
 } from "./support";
+import { getButton, openTab } from "./support/controls";
 import { listReminderTimes, pressNextReminderAction, setNotificationPermission } from "./support/reminders";
 
 const getCheckbox = (page: Page, name: string): Locator => page.getByRole("checkbox", { name, exact: true });
-const getButton = (page: Page, name: string): Locator => page.getByRole("button", { name, exact: true });
 const getStreak = (page: Page): Locator => page.getByRole("img", { name: "Streak" });
-const openTab = (page: Page, name: string): Promise<void> => page.getByRole("tab", { name }).click();
 
 async function signInWithRecords(page: Page, changes: Change[]): Promise<Account> {
   const account = await createAccount();

@@ -13,6 +13,7 @@ import {
   test,
   TODAY,
 } from "./support";
+import { getButton } from "./support/controls";
 
 const CHICKEN = buildProduct({ name: "Roast chicken", kcal100: 165 });
 const COUSCOUS = buildProduct({ name: "Herb couscous", kcal100: 120 });
@@ -24,7 +25,6 @@ interface Steps {
   type(text: string): Promise<void>;
 }
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 const getSearchField = (page: Page) => page.getByRole("textbox", { name: "Search foods, recipes, templates" });
 
 async function expectToday(page: Page) {

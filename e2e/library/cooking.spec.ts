@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
 import { expect, test, type Account } from "../support";
-import { focusNumberField } from "../support/controls";
+import { focusNumberField, getButton, getField } from "../support/controls";
 import { LIBRARY, PANCAKES } from "./records";
-import { expectServerRecords, getButton, getField, getRow, openLibrary, pressTwice, selectOption } from "./steps";
+import { expectServerRecords, getRow, openLibrary, pressTwice, selectOption } from "./steps";
 
 async function startCooking(page: Page): Promise<Account> {
   const account = await openLibrary(page, LIBRARY, "Recipes");

@@ -1,6 +1,7 @@
 import { buildDiaryEntry, buildProduct, expect, test } from "../support";
+import { getButton, getField } from "../support/controls";
 import { FLOUR, LIBRARY, PANCAKES, SUGAR } from "./records";
-import { chooseItemAction, expectServerRecords, getButton, getField, getRow, openLibrary, selectOption } from "./steps";
+import { chooseItemAction, expectServerRecords, getRow, openLibrary, selectOption } from "./steps";
 
 const BARS = Array.from({ length: 130 }, (_, index) => buildProduct({ name: `Bar ${index + 1}` }));
 

@@ -2,12 +2,11 @@ import type { Page } from "@playwright/test";
 import type { Recipe } from "@/shared/api";
 import type { Change } from "@/shared/sync";
 import { expect, pushChanges, reviseRecord, test, type Account } from "../support";
+import { getButton, getField } from "../support/controls";
 import { FLOUR, LIBRARY, PANCAKES, SUGAR } from "./records";
 import {
   chooseItemAction,
   expectServerRecords,
-  getButton,
-  getField,
   getRow,
   openLibrary,
   pickFood,

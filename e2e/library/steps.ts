@@ -1,14 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
 import type { Change, RecordType } from "@/shared/sync";
 import { createAccount, expect, pullRecords, pushChanges, signIn, type Account } from "../support";
-
-export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
-  return scope.getByRole("button", { name, exact: true });
-}
-
-export function getField(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole("textbox", { name, exact: true });
-}
+import { getButton, getField } from "../support/controls";
 
 /** Returns the pressable row whose text starts with `name`. */
 export function getRow(page: Page, name: string): Locator {

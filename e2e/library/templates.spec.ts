@@ -1,11 +1,10 @@
 import { shiftDate } from "@/shared/lib/calendarDate";
 import { buildDiaryEntry, buildTimestamp, expect, test, TODAY } from "../support";
+import { getButton, getField } from "../support/controls";
 import { BRUNCH, FLOUR, LIBRARY, PANCAKES, SUGAR } from "./records";
 import {
   chooseItemAction,
   expectServerRecords,
-  getButton,
-  getField,
   getRow,
   openLibrary,
   pickFood,

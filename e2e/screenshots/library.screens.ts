@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { FLOUR, SUGAR } from "../library/records";
-import { chooseItemAction, getButton, getField, getRow, openLibrary, selectOption } from "../library/steps";
+import { chooseItemAction, getRow, openLibrary, selectOption } from "../library/steps";
 import {
   buildPreferences,
   buildProduct,
@@ -14,6 +14,7 @@ import {
   signIn,
   test,
 } from "../support";
+import { getButton, getField } from "../support/controls";
 
 const LONG_NAME = "Grandmother’s slow-roasted tomato, red pepper and smoked paprika soup with bread";
 
