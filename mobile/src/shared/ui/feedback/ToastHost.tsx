@@ -16,6 +16,9 @@ const BOTTOM_CLEARANCE = 144;
 /** Clears the main button above the keyboard. */
 const KEYBOARD_CLEARANCE = 84;
 
+/** The toast does not slide in, because a tap on a moving Undo button can miss it. */
+const NO_ANIMATION = { type: "timing", duration: 0 } as const;
+
 const toastConfig: ToastConfig = {
   info: ({ isVisible, props }: ToastConfigParams<ToastContent>) => isVisible && <ToastBar {...props} />,
 };
@@ -24,6 +27,7 @@ export function ToastHost(): ReactElement {
   return (
     <Toast
       config={toastConfig}
+      animationConfig={NO_ANIMATION}
       type="info"
       position="bottom"
       bottomOffset={0}
